@@ -1,0 +1,24 @@
+import { defineConfig } from 'vitest/config';
+
+const slow = { testTimeout: 120_000, hookTimeout: 120_000, expect: { poll: { timeout: 20_000 } } };
+const server = ['server/{src,test}/**/*.test.ts'];
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'core', include: ['core/src/**/*.test.ts'] } },
+      { test: { ...slow, name: 'embedded', include: server, exclude: ['**/*.postgres.test.ts'] } },
+      {
+        test: {
+          ...slow,
+          name: 'postgres',
+          include: server,
+          exclude: ['**/*.embedded.test.ts'],
+          globalSetup: 'server/test/support/sharedPostgres.ts',
+        },
+      },
+      { test: { ...slow, name: 'browser', include: ['e2e/*.test.ts'], testTimeout: 300_000 } },
+      { test: { name: 'release', include: ['release/*.test.ts'], testTimeout: 1_200_000 } },
+    ],
+  },
+});
