@@ -1,0 +1,3 @@
+import { runOnNode } from '../bin/node.js';
+
+await runOnNode(new URL('tasks.ts', import.meta.url));

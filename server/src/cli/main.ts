@@ -1,0 +1,38 @@
+import { parseArgs } from 'node:util';
+import { ApiError, OperatorError } from '../errors.ts';
+
+const USAGE = `Usage:
+  ventmon serve [--demo]        Serve the API and the web app. --demo uses throwaway, synthetic data.
+  ventmon import FILE           Import nights from JSON or JSON Lines.
+  ventmon password-link EMAIL   Print a set-password link, for an administrator who is locked out.
+
+Settings come from the environment: see docs/running.md.
+Exit codes: 0 done, 1 done but rows were rejected or unmatched, 2 failed.`;
+
+async function run(): Promise<number> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { demo: { type: 'boolean' }, help: { type: 'boolean', short: 'h' } },
+  });
+  const [command, argument, ...extra] = positionals;
+  if (values.help) {
+    console.log(USAGE);
+    return 0;
+  }
+  // Each command loads only what it needs, which keeps a small import quick.
+  if (command === 'serve' && !argument) return (await import('./serve.ts')).serve(values.demo ?? false);
+  if (argument && !extra.length && !values.demo) {
+    if (command === 'import') return (await import('./import.ts')).importFile(argument);
+    if (command === 'password-link') return (await import('./passwordLink.ts')).printPasswordLink(argument);
+  }
+  throw new OperatorError(USAGE);
+}
+
+try {
+  process.exitCode = await run();
+} catch (error) {
+  const { code, message, stack } = error as NodeJS.ErrnoException;
+  const isExpected = error instanceof OperatorError || error instanceof ApiError || code;
+  console.error(isExpected ? message || code : stack);
+  process.exitCode = 2;
+}

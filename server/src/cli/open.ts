@@ -1,0 +1,34 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { createClock } from '../clock.ts';
+import { openDatabase } from '../db/open.ts';
+import { OperatorError } from '../errors.ts';
+import { createLog, type Log } from '../log.ts';
+import type { Services } from '../services.ts';
+import type { Settings } from '../settings.ts';
+
+export async function withServices<T>(
+  settings: Settings,
+  log: Log,
+  work: (services: Services) => Promise<T>,
+): Promise<T> {
+  const database = await openDatabase(settings);
+  try {
+    return await work({ database, clock: createClock(settings.timeZone), log });
+  } finally {
+    await database.close();
+  }
+}
+
+/** For commands that report by themselves, and that have no use for a new, empty database. */
+export function withExistingData<T>(
+  settings: Settings,
+  work: (services: Services) => Promise<T>,
+): Promise<T> {
+  if (!settings.databaseUrl && !existsSync(join(settings.dataDir, 'database'))) {
+    throw new OperatorError(
+      `There is no database in ${settings.dataDir}. Set DATA_DIR or DATABASE_URL as for the server.`,
+    );
+  }
+  return withServices(settings, createLog({ write() {} }), work);
+}

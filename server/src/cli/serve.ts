@@ -1,0 +1,71 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createPasswordLink } from '../auth/passwordLinks.ts';
+import { prepareDataDir } from '../dataDir.ts';
+import { startJobs } from '../jobs/schedule.ts';
+import { createLog } from '../log.ts';
+import { oneSignalSender } from '../push/oneSignal.ts';
+import { listen } from '../server.ts';
+import type { AppServices } from '../services.ts';
+import { readSettings, type Settings } from '../settings.ts';
+import { DEFAULT_ADMIN_EMAIL, ensureFirstAdmin } from '../users/firstAdmin.ts';
+import { seedDemo } from './demo.ts';
+import { withServices } from './open.ts';
+
+/** The bundle lies in dist/server, beside dist/web. */
+const WEB_ROOT = join(import.meta.dirname, '..', 'web');
+
+/** The demo takes no setting that could lead to real data, real people or real services. */
+function demoSettings(): Settings {
+  const { HOST, PORT, TLS_CERT, TLS_KEY, PUBLIC_URL, TIME_ZONE } = process.env;
+  const DATA_DIR = mkdtempSync(join(tmpdir(), 'ventmon-demo-'));
+  process.once('exit', () => rmSync(DATA_DIR, { recursive: true, force: true }));
+  return readSettings({ HOST, PORT, TLS_CERT, TLS_KEY, PUBLIC_URL, TIME_ZONE, DATA_DIR });
+}
+
+async function howToSignIn(
+  services: AppServices,
+  admin: { id: string; email: string } | null,
+): Promise<string> {
+  if (!admin) return 'Sign in with your e-mail address and password.';
+  const { setupUrl } = await createPasswordLink(services, admin.id, 'welcome');
+  const address =
+    admin.email === DEFAULT_ADMIN_EMAIL
+      ? `${admin.email}, and change that address under Admin`
+      : 'ADMIN_EMAIL';
+  return `Choose the first administrator's password with this one-time link:\n  ${setupUrl}\nThen sign in as ${address}.`;
+}
+
+function stopRequested(): Promise<void> {
+  return new Promise((resolve) => {
+    for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(event, () => resolve());
+  });
+}
+
+export function serve(demo: boolean): Promise<number> {
+  const stopped = stopRequested();
+  const settings = demo ? demoSettings() : readSettings(process.env);
+  prepareDataDir(settings.dataDir);
+
+  return withServices(settings, createLog(), async (services) => {
+    const demoSignIns = demo ? await seedDemo(services) : null;
+    const admin = await ensureFirstAdmin(services, settings.admin);
+    const server = await listen(services, settings, WEB_ROOT);
+    const signIn = demoSignIns ?? (await howToSignIn(server.services, admin));
+    const stopJobs = startJobs(services, settings, settings.oneSignal && oneSignalSender(settings.oneSignal));
+
+    console.log(
+      [
+        `\nVentmon is ready at ${server.services.publicUrl()}`,
+        settings.tls ? '' : 'Its certificate is self-signed, so the browser warns once.\n',
+        signIn,
+        `\nData folder: ${settings.dataDir}`,
+        settings.importKey ? '' : `Import key:  in the file import-key there\n`,
+      ].join('\n'),
+    );
+    await stopped;
+    await Promise.all([server.close(), stopJobs()]);
+    return 0;
+  });
+}

@@ -1,0 +1,46 @@
+import { X509Certificate } from 'node:crypto';
+import { once } from 'node:events';
+import type { IncomingMessage } from 'node:http';
+import { request } from 'node:https';
+import { createInterface } from 'node:readline';
+import type { ErrorReply, ImportResult } from '@ventmon/core';
+import { OperatorError } from '../errors.ts';
+import type { Progress } from '../import/importer.ts';
+import type { RunningServer } from '../runningServer.ts';
+
+const INTERRUPTED = 'The server stopped before the import ended. Import the file again: that is safe.';
+
+/** Imports through the running server. Returns null if it is not running after all. */
+export async function upload(
+  { url, cert, key }: RunningServer,
+  bytes: Buffer,
+  onProgress: (progress: Progress) => void,
+): Promise<ImportResult | null> {
+  const { fingerprint256 } = new X509Certificate(cert);
+  const sending = request(`${url}/api/import`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${key}`, 'content-type': 'application/x-ndjson', prefer: 'progress' },
+    agent: false,
+    // Exactly the server's own certificate is trusted, whatever name it was issued for.
+    ca: cert,
+    allowPartialTrustChain: true,
+    checkServerIdentity: (_, peer) =>
+      peer.fingerprint256 === fingerprint256 ? undefined : new Error('Wrong certificate'),
+  }).end(bytes);
+
+  try {
+    const [response] = (await once(sending, 'response')) as [IncomingMessage];
+    sending.on('error', (error) => response.destroy(error));
+    for await (const line of createInterface({ input: response })) {
+      const message = JSON.parse(line) as Progress | ImportResult | ErrorReply;
+      if ('done' in message) onProgress(message);
+      else if ('stored' in message) return message;
+      else throw new OperatorError(message.message);
+    }
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    if (code === 'ECONNREFUSED') return null;
+    if (code !== 'ECONNRESET' && code !== 'EPIPE') throw error;
+  }
+  throw new OperatorError(INTERRUPTED);
+}

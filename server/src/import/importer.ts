@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as breathe } from 'node:timers/promises';
+import type { ImportResult, ImportStatus } from '@ventmon/core';
+import { HOUR } from '../clock.ts';
+import { releasePushes } from '../push/outbox.ts';
+import type { Services } from '../services.ts';
+import { storeBatch } from './batch.ts';
+import type { ParsedImport } from './parse.ts';
+
+export interface Progress {
+  done: number;
+  total: number;
+}
+
+const OVERDUE_AFTER = 36 * HOUR;
+const LOGGED_SERIALS = 1000;
+
+/**
+ * The one importer, behind the API, the command line and the daily feed. Each batch is a
+ * transaction, and the result is returned once all are on disk. After a failure, importing the
+ * same data again finishes the job.
+ */
+export async function storeImport(
+  { database, clock, log }: Services,
+  { nights, ...rejections }: ParsedImport,
+  onProgress?: (progress: Progress) => void,
+): Promise<ImportResult> {
+  const { db, batch } = database;
+  const run = { id: randomUUID(), at: clock.now() };
+  const counts = { stored: 0, unchanged: 0 };
+  const unmatched = new Set<string>();
+  let next = 0;
+  let done = 0;
+
+  const work = async (): Promise<void> => {
+    while (next < nights.length) {
+      const slice = nights.slice(next, (next += batch.size));
+      const result = await db.transaction().execute((tx) => storeBatch(tx, run, slice));
+      counts.stored += result.stored;
+      counts.unchanged += result.unchanged;
+      for (const serial of result.unmatched) unmatched.add(serial);
+      onProgress?.({ done: (done += slice.length), total: nights.length });
+      await breathe();
+    }
+  };
+  const stopOthers = (error: unknown): never => {
+    next = nights.length;
+    throw error;
+  };
+  await Promise.all(Array.from({ length: batch.parallel }, () => work().catch(stopOthers)));
+
+  await releasePushes(db, run);
+  await db.updateTable('clinic').set({ last_import_at: clock.now() }).execute();
+
+  const serials = [...unmatched].sort();
+  const rejected = rejections.rejected.length + (rejections.rejectedNotListed ?? 0);
+  log.info({ ...counts, unmatched: serials.length, rejected }, 'import finished');
+  if (serials.length)
+    log.warn({ serials: serials.slice(0, LOGGED_SERIALS) }, 'records that no link covers were dropped');
+  return { ...counts, unmatched: serials, ...rejections };
+}
+
+export async function getImportStatus({ database: { db }, clock }: Services): Promise<ImportStatus> {
+  const clinic = await db.selectFrom('clinic').selectAll().executeTakeFirstOrThrow();
+  return {
+    lastImportAt: clinic.last_import_at,
+    overdue: !clinic.last_import_at || new Date(clinic.last_import_at) < clock.fromNow(-OVERDUE_AFTER),
+    feedFailing: clinic.feed_failed_at !== null,
+  };
+}

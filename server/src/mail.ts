@@ -1,0 +1,53 @@
+import type { Language } from '@ventmon/core';
+import { describeError, type Log } from './log.ts';
+import type { Settings } from './settings.ts';
+
+export type LinkPurpose = 'welcome' | 'reset';
+
+export interface Mailer {
+  /** Never rejects: a failure is logged, and an administrator can still hand the link over. */
+  sendLink(to: { email: string; language: Language }, purpose: LinkPurpose, url: string): Promise<void>;
+}
+
+const TEXTS: Record<Language, Record<LinkPurpose, { subject: string; body: string }>> = {
+  en: {
+    welcome: {
+      subject: 'Your Ventmon account',
+      body: 'Your clinic has made a Ventmon account for you. Open this link to choose a password. It works once, for 7 days.',
+    },
+    reset: {
+      subject: 'Choose a new Ventmon password',
+      body: 'Open this link to choose a new password. It works once, for 1 hour. If you did not ask for it, you can ignore this message.',
+    },
+  },
+  es: {
+    welcome: {
+      subject: 'Su cuenta de Ventmon',
+      body: 'Su centro le ha creado una cuenta de Ventmon. Abra este enlace para elegir una contraseña. Sirve una sola vez, durante 7 días.',
+    },
+    reset: {
+      subject: 'Elija una nueva contraseña de Ventmon',
+      body: 'Abra este enlace para elegir una nueva contraseña. Sirve una sola vez, durante 1 hora. Si no lo ha pedido, puede ignorar este mensaje.',
+    },
+  },
+};
+
+export async function createMailer({ url, from }: NonNullable<Settings['smtp']>, log: Log): Promise<Mailer> {
+  const { createTransport } = await import('nodemailer');
+  const transport = createTransport({ url, requireTLS: true });
+  return {
+    async sendLink({ email, language }, purpose, link) {
+      const { subject, body } = TEXTS[language][purpose];
+      try {
+        await transport.sendMail({
+          from,
+          to: { name: '', address: email },
+          subject,
+          text: `${body}\n\n${link}\n`,
+        });
+      } catch (error) {
+        log.error(describeError(error), 'mail was not sent');
+      }
+    },
+  };
+}

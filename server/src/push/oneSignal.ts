@@ -1,0 +1,60 @@
+import type { Language } from '@ventmon/core';
+import type { Settings } from '../settings.ts';
+
+export interface Push {
+  /** The idempotency key: the same on every attempt. */
+  id: string;
+  clinicianId: string;
+  language: Language;
+}
+
+export type PushOutcome =
+  | { result: 'sent' | 'unsubscribed' | 'refused'; status: number }
+  | { result: 'retry'; status?: number; afterSeconds?: number };
+
+export type PushSender = (push: Push) => Promise<PushOutcome>;
+
+/** Pushes show on lock screens and are kept by the provider, so they say nothing of any patient. */
+const TEXTS: Record<Language, { heading: string; content: string }> = {
+  en: { heading: 'New alerts', content: 'Open the app to review them.' },
+  es: { heading: 'Nuevas alertas', content: 'Abra la aplicación para revisarlas.' },
+};
+
+export function oneSignalSender(
+  { appId, apiKey, url }: NonNullable<Settings['oneSignal']>,
+  timeoutMs = 10_000,
+): PushSender {
+  const endpoint = `${url.replace(/\/+(notifications)?$/, '')}/notifications`;
+  return async ({ id, clinicianId, language }) => {
+    const { heading, content } = TEXTS[language];
+    try {
+      const response = await fetch(endpoint, {
+        method: 'POST',
+        headers: { authorization: `Key ${apiKey}`, 'content-type': 'application/json' },
+        // `en` is required and is the fallback, so it too holds the account's language.
+        body: JSON.stringify({
+          app_id: appId,
+          idempotency_key: id,
+          target_channel: 'push',
+          include_aliases: { external_id: [clinicianId] },
+          headings: { en: heading, [language]: heading },
+          contents: { en: content, [language]: content },
+        }),
+        redirect: 'manual',
+        signal: AbortSignal.timeout(timeoutMs),
+      });
+      const { status } = response;
+      const body = await response.text();
+      if (response.ok)
+        return { result: (JSON.parse(body) as { id?: string }).id ? 'sent' : 'unsubscribed', status };
+      if (status !== 408 && status !== 429 && status < 500) return { result: 'refused', status };
+      return {
+        result: 'retry',
+        status,
+        afterSeconds: Number(response.headers.get('retry-after')) || undefined,
+      };
+    } catch {
+      return { result: 'retry' };
+    }
+  };
+}

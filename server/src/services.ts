@@ -1,0 +1,19 @@
+import type { Clock } from './clock.ts';
+import type { Database } from './db/database.ts';
+import type { Log } from './log.ts';
+import type { Mailer } from './mail.ts';
+
+/** What storing nights and running jobs needs. */
+export interface Services {
+  database: Database;
+  clock: Clock;
+  log: Log;
+}
+
+/** What the HTTP app needs besides. */
+export interface AppServices extends Services {
+  mail: Mailer | null;
+  /** The base of links. It is known once the server listens, and never comes from a request. */
+  publicUrl(): string;
+  importKeys: string[];
+}

@@ -1,0 +1,98 @@
+import { resolve } from 'node:path';
+import { isEmail } from '@ventmon/core';
+import { OperatorError } from './errors.ts';
+
+export interface Settings {
+  host: string;
+  port: number;
+  tls: { certFile: string; keyFile: string } | null;
+  trustProxy: string | undefined;
+  publicUrl: string | undefined;
+  dataDir: string;
+  databaseUrl: string | undefined;
+  timeZone: string;
+  dailyAt: string;
+  admin: { email: string | undefined; password: string | undefined };
+  importKey: string | undefined;
+  feed: { url: string; token: string | undefined } | null;
+  smtp: { url: string; from: string } | null;
+  oneSignal: { appId: string; apiKey: string; url: string } | null;
+}
+
+export function isLoopback(host: string): boolean {
+  return /^(localhost|127(\.\d+){3}|\[?::1\]?)$/.test(host);
+}
+
+/** The address at which this machine reaches a server that listens on `host`. */
+export function urlOf(host: string, port: number): string {
+  const name = host === '0.0.0.0' || host === '::' ? '127.0.0.1' : host;
+  return `https://${name.includes(':') ? `[${name}]` : name}:${port}`;
+}
+
+const hasProtocol =
+  (...protocols: string[]) =>
+  (text: string): boolean =>
+    protocols.includes(URL.parse(text)?.protocol ?? '');
+const isHttps = hasProtocol('https:');
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  const read = (name: string, isValid?: (text: string) => boolean, expected?: string): string | undefined => {
+    const text = env[name] || undefined;
+    if (text && isValid && !isValid(text)) throw new OperatorError(`${name} must be ${expected}.`);
+    return text;
+  };
+  const pair = (first: string, second: string): [string, string] | null => {
+    const [a, b] = [read(first), read(second)];
+    if (!a !== !b) throw new OperatorError(`Set both ${first} and ${second}, or neither.`);
+    return a && b ? [a, b] : null;
+  };
+
+  const tls = pair('TLS_CERT', 'TLS_KEY');
+  read('SMTP_URL', hasProtocol('smtp:', 'smtps:'), 'an smtp:// or smtps:// address');
+  const smtp = pair('SMTP_URL', 'MAIL_FROM');
+  const oneSignal = pair('ONESIGNAL_APP_ID', 'ONESIGNAL_API_KEY');
+  const oneSignalUrl = read(
+    'ONESIGNAL_URL',
+    (url) => isHttps(url) || (hasProtocol('http:')(url) && isLoopback(new URL(url).hostname)),
+    'an https:// address, or http:// on this machine',
+  );
+  const feedUrl = read(
+    'FEED_URL',
+    (url) => !url.includes('://') || hasProtocol('https:', 'file:')(url),
+    'an https:// address or a file',
+  );
+
+  return {
+    host: read('HOST') ?? '127.0.0.1',
+    port: Number(read('PORT', (port) => /^\d+$/.test(port) && +port < 65536, 'a number up to 65535') ?? 8443),
+    tls: tls && { certFile: tls[0], keyFile: tls[1] },
+    trustProxy: read('TRUST_PROXY'),
+    publicUrl: read('PUBLIC_URL', isHttps, 'an https:// address')?.replace(/\/+$/, ''),
+    dataDir: resolve(read('DATA_DIR') ?? 'data'),
+    databaseUrl: read('DATABASE_URL', (url) => /^postgres(ql)?:\/\//.test(url), 'a postgres:// address'),
+    timeZone:
+      read('TIME_ZONE', isTimeZone, 'a time zone such as Europe/Madrid') ??
+      new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    dailyAt: read('DAILY_AT', (time) => /^([01]\d|2[0-3]):[0-5]\d$/.test(time), 'a time as HH:MM') ?? '12:30',
+    admin: {
+      email: read('ADMIN_EMAIL', isEmail, 'an e-mail address')?.toLowerCase(),
+      password: read('ADMIN_PASSWORD'),
+    },
+    importKey: read('IMPORT_KEY', (key) => /^\S{8,}$/.test(key), 'at least 8 characters, with no spaces'),
+    feed: feedUrl ? { url: feedUrl, token: read('FEED_TOKEN') } : null,
+    smtp: smtp && { url: smtp[0], from: smtp[1] },
+    oneSignal: oneSignal && {
+      appId: oneSignal[0],
+      apiKey: oneSignal[1],
+      url: oneSignalUrl ?? 'https://api.onesignal.com',
+    },
+  };
+}

@@ -1,0 +1,112 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { request } from 'undici';
+import { afterEach, expect, test } from 'vitest';
+import { IMPORT_KEY, jsonLines, night } from './support/api.ts';
+import { cleanUp, ROOT, tempDir } from './support/machine.ts';
+import { emptyStore } from './support/postgres.ts';
+import { daysAgo, serveSignedIn } from './support/program.ts';
+
+afterEach(cleanUp);
+
+test('after kill -9 during imports, every acknowledged night is there with its alerts, and none is half-written', async () => {
+  const env = await emptyStore();
+  let server = await serveSignedIn(env);
+  const patients = [];
+  for (let count = 0; count < 8; count++) patients.push(await server.addPatient());
+  const dates = Array.from({ length: 2500 }, (_, ago) => daysAgo(ago + 1));
+  // Each round replaces every night, and moves the breaches to other dates.
+  const records = (round, some = patients) =>
+    jsonLines(
+      some.flatMap(({ serial }) =>
+        dates.map((date, index) =>
+          night(serial, date, { vt: round, rr: round, ahi: index % 50 === round ? 9 : 1 }),
+        ),
+      ),
+    );
+  let interrupted = 0;
+
+  for (const [round, delay] of [
+    [1, 0],
+    [2, 7],
+    [3, 23],
+  ]) {
+    await server.import(records(round, patients.slice(0, 1)));
+    const reply = await request(`${server.url}/api/import`, {
+      method: 'POST',
+      dispatcher: server.dispatcher,
+      body: records(round),
+      headers: { authorization: `Bearer ${IMPORT_KEY}`, prefer: 'progress' },
+    });
+    const progress = createInterface({ input: reply.body }).on('error', () => {});
+    await new Promise((resolve) =>
+      progress.on('line', (line) => JSON.parse(line).done > dates.length && resolve()),
+    );
+    await sleep(delay);
+    await server.stop('SIGKILL');
+
+    server = await serveSignedIn(env);
+    let written = 0;
+    for (const [index, { id }] of patients.entries()) {
+      const days = await server.admin.all(`/patients/${id}/days`);
+      const alerts = await server.admin.all(`/alerts?patientId=${id}&status=open`);
+      const ofThisRound = days.filter((day) => day.tidalVolumeMl === round).length;
+      if (index === 0) expect(ofThisRound).toBe(dates.length);
+      expect(days.filter((day) => day.tidalVolumeMl !== day.respRate)).toEqual([]);
+      expect(
+        alerts
+          .filter(({ rule }) => rule === 'high_ahi')
+          .map(({ date }) => date)
+          .reverse(),
+      ).toEqual(days.filter(({ ahi }) => ahi > 5).map(({ date }) => date));
+      written += ofThisRound;
+    }
+    if (written < patients.length * dates.length) interrupted++;
+  }
+  expect(interrupted).toBeGreaterThan(0);
+  const { stored, unchanged } = await server.import(records(3));
+  expect(stored + unchanged).toBe(patients.length * dates.length);
+});
+
+test('the backup and restore commands of the manual give back the same data', async () => {
+  const env = await emptyStore();
+  const original = await serveSignedIn(env);
+  const clinician = await original.addClinician();
+  const patient = await original.addPatient({ clinicians: [clinician], fullName: 'Íñigo Muñoz' });
+  await original.import([
+    night(patient.serial, daysAgo(2), { ahi: 9.123456789 }),
+    night(patient.serial, daysAgo(1), { usageMin: 0 }),
+  ]);
+  await clinician.ok('PATCH', `/alerts/${(await patient.alerts())[0].id}`, {
+    status: 'resolved',
+    note: 'Phoned',
+  });
+  const everything = ({ admin }) =>
+    Promise.all(
+      ['/admin/users', '/alerts', '/patients?q=munoz', `/patients/${patient.id}/days`].map(admin.all),
+    );
+  const before = await everything(original);
+
+  const manual = readFileSync(join(ROOT, 'docs/backup.md'), 'utf8').split(/^## /m);
+  const section = manual.find((text) => text.startsWith(env.DATABASE_URL ? 'PostgreSQL' : 'Embedded'));
+  const [backUp, restore] = [...section.matchAll(/```sh\n(.*?)```/gs)].map((match) => match[1]);
+  const cwd = tempDir();
+  const shell = (script, settings) =>
+    execFileSync('sh', ['-ec', script], {
+      cwd,
+      env: { ...settings, PATH: `${process.env.PG_BIN}:${process.env.PATH}` },
+    });
+
+  if (!env.DATABASE_URL) await original.stop();
+  shell(backUp, env);
+  const elsewhere = await emptyStore();
+  elsewhere.DATA_DIR = join(elsewhere.DATA_DIR, 'restored');
+  shell(restore, elsewhere);
+
+  const restored = await serveSignedIn(elsewhere);
+  expect(await everything(restored)).toEqual(before);
+  expect(await restored.import(night(patient.serial, daysAgo(3)))).toMatchObject({ stored: 1 });
+});

@@ -1,0 +1,144 @@
+/** Drives a server as its users do: over HTTPS, with its certificate checked. */
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { Agent, request } from 'undici';
+import { later } from './machine.ts';
+
+export const PASSWORD = 'quiet harbour lantern';
+export const IMPORT_KEY = 'test-import-key-0123456789';
+export const ADMIN_EMAIL = 'first.admin@clinic.example';
+export const BASE_ENV = {
+  PORT: '0',
+  TIME_ZONE: 'Europe/Madrid',
+  ADMIN_EMAIL,
+  ADMIN_PASSWORD: PASSWORD,
+  IMPORT_KEY,
+};
+
+/** The example record of the feed format. */
+export const night = (serial, date, changes = {}) => ({
+  serial,
+  date,
+  usageMin: 412,
+  leakMedian: 8.5,
+  leak95: 19.2,
+  ahi: 2.1,
+  vt: 480,
+  rr: 16,
+  mv: 7.7,
+  ...changes,
+});
+
+export const jsonLines = (records) => records.map((record) => `${JSON.stringify(record)}\n`).join('');
+
+let people = 0;
+
+export function connect(url, dataDir) {
+  const dispatcher = new Agent({ connect: { ca: readFileSync(join(dataDir, 'tls-cert.pem')) } });
+  later(() => dispatcher.destroy());
+
+  const as = (token) => {
+    const call = async (method, path, body, headers = {}) => {
+      const isRaw = typeof body === 'string' || Buffer.isBuffer(body);
+      const reply = await request(`${url}/api${path}`, {
+        dispatcher,
+        method,
+        body: isRaw || body === undefined ? body : JSON.stringify(body),
+        headers: {
+          ...(token && { authorization: `Bearer ${token}` }),
+          ...(body !== undefined && { 'content-type': isRaw ? 'application/x-ndjson' : 'application/json' }),
+          ...headers,
+        },
+      });
+      const text = await reply.body.text();
+      return { status: reply.statusCode, headers: reply.headers, body: text ? JSON.parse(text) : undefined };
+    };
+    /** The body of a call that must succeed. */
+    const ok = async (...args) => {
+      const { status, body } = await call(...args);
+      if (status >= 300) throw new Error(`${args[0]} ${args[1]} gave ${status}: ${JSON.stringify(body)}`);
+      return body;
+    };
+    /** Every item of a list, following its pages. */
+    const all = async (path) => {
+      const items = [];
+      for (let cursor = ''; cursor !== null;) {
+        const page = await ok(
+          'GET',
+          cursor ? `${path}${path.includes('?') ? '&' : '?'}cursor=${cursor}` : path,
+        );
+        items.push(...page.items);
+        cursor = page.next;
+      }
+      return items;
+    };
+    return { call, ok, all };
+  };
+
+  const anyone = as();
+  const signIn = async (email, password = PASSWORD) => {
+    const session = await anyone.ok('POST', '/auth/login', { email, password });
+    return { ...as(session.accessToken), ...session, id: session.user.id };
+  };
+
+  const api = {
+    url,
+    dispatcher,
+    as,
+    anyone,
+    signIn,
+    admin: undefined,
+    async signInAdmin() {
+      return (api.admin = await signIn(ADMIN_EMAIL));
+    },
+    importer: as(IMPORT_KEY),
+    import: (records) => api.importer.ok('POST', '/import', records),
+
+    async addUser(details) {
+      const email = `person${++people}@clinic.example`;
+      const created = await api.admin.ok('POST', '/admin/users', {
+        fullName: `Synthetic Person ${people}`,
+        email,
+        ...details,
+      });
+      const withPassword = async () => {
+        await anyone.ok('POST', '/auth/reset', { token: created.setupToken, password: PASSWORD });
+        return signIn(created.user.email);
+      };
+      return { ...created, withPassword };
+    },
+    addClinician: async (details) => (await api.addUser({ role: 'clinician', ...details })).withPassword(),
+
+    /** A patient with a ventilator of their own, unless `serial` is null. */
+    async addPatient({
+      clinicians = [],
+      serial = `VT-T${people + 1}`,
+      since,
+      mrn = `MRN-${people + 1}`,
+      ...details
+    } = {}) {
+      const created = await api.addUser({
+        role: 'patient',
+        patient: { mrn, dateOfBirth: '1950-03-27' },
+        ...details,
+      });
+      const { id } = created.patient;
+      const clinicianIds = clinicians.map((one) => one.id);
+      const link = (deviceSerial, deviceSince) =>
+        api.admin.call('PUT', `/admin/patients/${id}/links`, { clinicianIds, deviceSerial, deviceSince });
+      const { status, body } = await link(serial, since);
+      if (status !== 200) throw new Error(body.message);
+      return {
+        ...created,
+        id,
+        serial,
+        mrn,
+        link,
+        days: () => api.admin.all(`/patients/${id}/days`),
+        alerts: () => api.admin.all(`/alerts?patientId=${id}`),
+        summary: () => api.admin.ok('GET', `/patients/${id}/summary`),
+      };
+    },
+  };
+  return api;
+}

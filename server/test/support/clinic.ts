@@ -1,0 +1,44 @@
+/** The server inside the test's process, with a clock that the test sets and no background jobs. */
+import { createClock } from '../../src/clock.ts';
+import { openDatabase } from '../../src/db/open.ts';
+import { createLog } from '../../src/log.ts';
+import { listen } from '../../src/server.ts';
+import { readSettings } from '../../src/settings.ts';
+import { ensureFirstAdmin } from '../../src/users/firstAdmin.ts';
+import { BASE_ENV, connect } from './api.ts';
+import { later } from './machine.ts';
+import { emptyStore } from './postgres.ts';
+
+export const START = '2025-03-10T13:00:00Z';
+export const TODAY = '2025-03-10';
+
+export async function openClinic(env = {}) {
+  const settings = readSettings({ ...BASE_ENV, ...(await emptyStore()), ...env });
+  const database = await openDatabase(settings);
+  later(() => database.close());
+
+  let now = Date.parse(START);
+  const logged = [];
+  const services = {
+    database,
+    clock: createClock(settings.timeZone, () => now),
+    log: createLog({ write: (line) => logged.push(line) }),
+  };
+  await ensureFirstAdmin(services, settings.admin);
+  const server = await listen(services, settings);
+  later(() => server.close());
+
+  const api = connect(server.url, settings.dataDir);
+  await api.signInAdmin();
+  return Object.assign(api, {
+    services: server.services,
+    settings,
+    logged,
+    pass: (ms) => void (now += ms),
+    /** Sets the clock, and signs the administrator in again. */
+    async travelTo(instant) {
+      now = Date.parse(instant);
+      await api.signInAdmin();
+    },
+  });
+}

@@ -1,0 +1,39 @@
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { chownSync } from 'node:fs';
+import { join } from 'node:path';
+import pg from 'pg';
+import { freePort, later, tempDir } from './machine.ts';
+
+export const pgProgram = (name) => join(process.env.PG_BIN, name);
+
+/** A real PostgreSQL with default settings, on a loopback port. */
+export async function startPostgres() {
+  const [folder, port] = [tempDir(), await freePort()];
+  // PostgreSQL refuses to run as root.
+  const user = process.getuid() === 0 ? { uid: 65534, gid: 65534 } : {};
+  if (user.uid) chownSync(folder, user.uid, user.gid);
+  const run = (name, ...args) =>
+    execFileSync(pgProgram(name), ['-D', 'data', ...args], { ...user, cwd: folder });
+
+  run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
+  const start = () => run('pg_ctl', '-w', '-l', 'log', '-o', `-p ${port} -k ${folder} -h 127.0.0.1`, 'start');
+  const stop = (mode = 'fast') => run('pg_ctl', '-w', '-m', mode, 'stop');
+  start();
+  later(() => stop('immediate'));
+  return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, start, stop };
+}
+
+export async function createDatabase(clusterUrl) {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  const client = new pg.Client(clusterUrl);
+  await client.connect();
+  await client.query(`create database ${name}`);
+  await client.end();
+  return clusterUrl.replace(/postgres$/, name);
+}
+
+/** The settings for an empty database of the kind that this run tests. */
+export async function emptyStore(clusterUrl = process.env.TEST_POSTGRES) {
+  return { DATA_DIR: tempDir(), DATABASE_URL: clusterUrl ? await createDatabase(clusterUrl) : '' };
+}
