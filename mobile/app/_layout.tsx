@@ -1,0 +1,1 @@
+export { RootNavigator as default } from '../src/screens/RootNavigator';

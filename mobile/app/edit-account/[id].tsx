@@ -1,0 +1,1 @@
+export { EditAccountScreen as default } from '../../src/screens/EditAccountScreen';

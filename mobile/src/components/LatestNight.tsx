@@ -1,0 +1,36 @@
+import { daysBetween, type Summary } from '@ventmon/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatInstant } from '../utils/format';
+import { Empty } from './Loaded';
+import { NightSummary } from './NightSummary';
+import { Notice } from './StatusTag';
+import { Text } from './Text';
+
+export function NoNightsYet(): ReactElement {
+  const { t } = useTranslation();
+  return <Empty icon="moon" title={t('night.empty')} hint={t('night.emptyHint')} />;
+}
+
+export function LatestNight({ summary: { latest, today, patient } }: { summary: Summary }): ReactElement {
+  const { t } = useTranslation();
+  if (!latest) return <NoNightsYet />;
+  const age = daysBetween(latest.date, today);
+  return (
+    <>
+      <NightSummary
+        night={latest}
+        thresholds={patient.thresholds}
+        caption={t('night.latestNight')}
+        notice={
+          age > 1 && <Notice tone="warning" icon="calendar" text={t('night.notRecent', { count: age })} />
+        }
+      />
+      {patient.lastSyncAt && (
+        <Text variant="row" color="muted">
+          {t('night.lastSync', { time: formatInstant(patient.lastSyncAt) })}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import {
+  focusManager,
+  IsRestoringProvider,
+  onlineManager,
+  QueryClientProvider,
+  useQueryClient,
+  type Query,
+  type QueryClient,
+} from '@tanstack/react-query';
+import {
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { AppState } from 'react-native';
+import { createQueryClient, keepOfflineCopy } from '../stores/cache';
+import { isWorthRetrying } from '../utils/failure';
+import { watchNetwork } from '../utils/network';
+import { useSession } from './SessionContext';
+import { useToasts } from './ToastContext';
+
+const FAILED = {
+  type: 'active',
+  predicate: ({ state }: Query) => state.error !== null && isWorthRetrying(state.error),
+} as const;
+
+function useRetryToast(client: QueryClient): void {
+  const toasts = useToasts();
+  useEffect(() => {
+    const cache = client.getQueryCache();
+    return cache.subscribe((event) => {
+      if (event.type !== 'updated') return;
+      if (event.action.type === 'error' && isWorthRetrying(event.action.error)) {
+        toasts.fail(event.action.error, () => void client.refetchQueries(FAILED), client);
+      } else if (event.action.type === 'success' && !cache.findAll(FAILED).length) toasts.withdraw(client);
+    });
+  }, [client, toasts]);
+}
+
+/** Gives each user a cache of their own, so that nothing fetched for one can reach the next. */
+export function QueryProvider({ children }: PropsWithChildren): ReactElement {
+  const userId = useSession().user?.id;
+  const { client } = useMemo(() => ({ userId, client: createQueryClient() }), [userId]);
+  const [restoredClient, setRestoredClient] = useState<QueryClient>();
+  useRetryToast(client);
+
+  useEffect(() => {
+    if (!userId) return;
+    const { stop, restored } = keepOfflineCopy(client, userId);
+    void restored.finally(() => setRestoredClient(client));
+    return () => {
+      stop();
+      client.clear();
+    };
+  }, [client, userId]);
+
+  useEffect(() => {
+    onlineManager.setEventListener(watchNetwork);
+    const appState = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    return () => appState.remove();
+  }, []);
+
+  return (
+    <QueryClientProvider client={client}>
+      <IsRestoringProvider value={restoredClient !== client}>{children}</IsRestoringProvider>
+    </QueryClientProvider>
+  );
+}
+
+const onNetworkChange = (listener: () => void): (() => void) => onlineManager.subscribe(listener);
+
+export const useIsOnline = (): boolean =>
+  useSyncExternalStore(onNetworkChange, () => onlineManager.isOnline());
+
+/** Returns a function that fetches all that is in use again. */
+export function useRefresh(): () => Promise<void> {
+  const client = useQueryClient();
+  return useMemo(() => () => client.refetchQueries({ type: 'active' }, { cancelRefetch: false }), [client]);
+}

@@ -1,0 +1,45 @@
+import type { User } from '@ventmon/core';
+import {
+  createContext,
+  use,
+  useEffect,
+  useMemo,
+  useSyncExternalStore,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { setPageLanguage } from '../utils/browser';
+import { i18n } from '../utils/i18n';
+import { pushLogin, pushLogout } from '../utils/push';
+import { getSessionState, onSessionChange, restoreSession, type SessionState } from '../utils/session';
+
+interface SessionView {
+  status: SessionState['status'];
+  user: User | undefined;
+}
+
+const SessionContext = createContext<SessionView>({ status: 'restoring', user: undefined });
+
+export function SessionProvider({ children }: PropsWithChildren): ReactElement {
+  const { status, session } = useSyncExternalStore(onSessionChange, getSessionState);
+  const user = session?.user;
+  const [userId, language] = [user?.id, user?.language ?? i18n.language];
+
+  useEffect(() => void restoreSession(), []);
+
+  useEffect(() => {
+    void i18n.changeLanguage(language);
+    setPageLanguage(language);
+  }, [language]);
+
+  useEffect(() => {
+    const current = getSessionState().session?.user;
+    if (current) void pushLogin(current);
+    else if (status !== 'restoring') pushLogout();
+  }, [userId, status]);
+
+  const view = useMemo(() => ({ status, user }), [status, user]);
+  return <SessionContext value={view}>{children}</SessionContext>;
+}
+
+export const useSession = (): SessionView => use(SessionContext);

@@ -1,0 +1,37 @@
+import { createContext, use, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { browserTextScale } from '../utils/browser';
+import { fonts, palettes, sideTabsFrom, typeScale, type Colors, type TextVariant } from '../utils/theme';
+
+interface Theme {
+  colors: Colors;
+  /** How much larger than usual the user has set text. */
+  textScale: number;
+  isWide: boolean;
+  font(variant: TextVariant, bold?: boolean): TextStyle;
+}
+
+const ThemeContext = createContext<Theme | null>(null);
+
+export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const colors = palettes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width >= sideTabsFrom;
+
+  const theme = useMemo((): Theme => {
+    const scale = browserTextScale();
+    return {
+      colors,
+      isWide,
+      textScale: fontScale * scale,
+      font: (variant, bold = typeScale[variant].bold) => ({
+        fontFamily: bold ? fonts.bold : fonts.regular,
+        fontSize: typeScale[variant].size * scale,
+        lineHeight: typeScale[variant].line * scale,
+      }),
+    };
+  }, [colors, fontScale, isWide]);
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+export const useTheme = (): Theme => use(ThemeContext)!;

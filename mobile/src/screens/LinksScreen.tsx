@@ -1,0 +1,120 @@
+import { isCalendarDate, MAX_LENGTH, normalizeSerial, type Patient } from '@ventmon/core';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { string } from 'yup';
+import { useEditor } from '../components/Editor';
+import { Field } from '../components/Field';
+import { Form } from '../components/Form';
+import { Card } from '../components/Layout';
+import { Loaded } from '../components/Loaded';
+import { goBack, Screen, ShowMore } from '../components/Screen';
+import { SearchField } from '../components/SearchField';
+import { Notice } from '../components/StatusTag';
+import { Heading } from '../components/Text';
+import { CheckRow } from '../components/Toggle';
+import { useToasts } from '../contexts/ToastContext';
+import { useAccount, useAccounts, useSaveLinks } from '../stores/accounts';
+import { formatDate } from '../utils/format';
+import { maskDate, optionalDate } from '../utils/validation';
+
+type Clinician = Patient['clinicians'][number] & { email?: string };
+
+function ClinicianPicker({
+  chosen,
+  onChange,
+}: {
+  chosen: Clinician[];
+  onChange: (chosen: Clinician[]) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [q, setQ] = useState<string>();
+  const query = useAccounts({ q, filter: 'activeClinicians' });
+  const found: Clinician[] = query.data ?? [];
+  const isIn = (list: Clinician[], { id }: Clinician): boolean => list.some((other) => other.id === id);
+
+  // Whoever is chosen stays in view, whatever the search finds.
+  const rows = [...chosen.filter((one) => !isIn(found, one)), ...found].map((one) => (
+    <CheckRow
+      key={one.id}
+      label={one.fullName}
+      hint={one.active ? one.email : t('common.deactivated')}
+      value={isIn(chosen, one)}
+      onChange={(on) => onChange(on ? [...chosen, one] : chosen.filter(({ id }) => id !== one.id))}
+    />
+  ));
+  return (
+    <>
+      <SearchField label={t('links.search')} onSearch={setQ} />
+      {rows.length > 0 && <Card>{rows}</Card>}
+      <Loaded quiet query={query} empty={{ icon: 'search', title: t('links.noClinicians') }} />
+      <ShowMore query={query} />
+    </>
+  );
+}
+
+function LinksForm({ patient }: { patient: Patient }): ReactElement {
+  const { t } = useTranslation();
+  const toasts = useToasts();
+  const save = useSaveLinks(patient.id);
+  const { form, guard } = useEditor({
+    // The first night starts empty, so that the old ventilator's date is never applied to a new one.
+    initialValues: {
+      clinicians: patient.clinicians as Clinician[],
+      deviceSerial: patient.deviceSerial ?? '',
+      deviceSince: '',
+    },
+    rules: { deviceSerial: string(), deviceSince: optionalDate },
+    async submit({ clinicians, deviceSerial, deviceSince }) {
+      await save({
+        clinicianIds: clinicians.map(({ id }) => id),
+        deviceSerial: normalizeSerial(deviceSerial) || null,
+        deviceSince: deviceSince || undefined,
+      });
+      toasts.confirm(t('admin.saved'));
+      return goBack;
+    },
+  });
+  const { clinicians, deviceSince } = form.values;
+  const serial = normalizeSerial(form.values.deviceSerial);
+
+  return (
+    <Form form={form} submitLabel={t('common.save')}>
+      <Heading>{patient.fullName}</Heading>
+      <Field
+        {...form.field('deviceSerial')}
+        label={t('links.serial')}
+        hint={t('links.serialHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+        maxLength={MAX_LENGTH.serial}
+      />
+      <Field
+        {...form.field('deviceSince', maskDate)}
+        label={t('links.since')}
+        hint={t(serial === patient.deviceSerial ? 'links.sinceUnchangedHint' : 'links.sinceHint')}
+        inputMode="numeric"
+        autoComplete="off"
+      />
+      {serial !== '' && isCalendarDate(deviceSince) && (
+        <Notice tone="warning" text={t('links.backdating', { date: formatDate(deviceSince, 'long') })} />
+      )}
+      <Heading>{t('fields.clinicians')}</Heading>
+      <ClinicianPicker chosen={clinicians} onChange={(chosen) => form.set('clinicians', chosen)} />
+      {guard}
+    </Form>
+  );
+}
+
+export function LinksScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useAccount(useLocalSearchParams<{ id: string }>().id);
+  return (
+    <Screen kind="pushed" isForm title={t('links.title')}>
+      <Loaded fresh query={query}>
+        {({ patient }) => (patient ? <LinksForm patient={patient} /> : <Redirect href="/administration" />)}
+      </Loaded>
+    </Screen>
+  );
+}

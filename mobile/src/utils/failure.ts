@@ -1,0 +1,18 @@
+export type FailureKind = 'network' | 'server' | 'forbidden' | 'signedOut' | 'refused';
+
+/** Every way in which a call to the server can fail. `code` is the server's reason for a refusal. */
+export class Failure extends Error {
+  constructor(
+    readonly kind: FailureKind,
+    readonly code?: string,
+    readonly fields: string[] = [],
+  ) {
+    super(kind);
+  }
+}
+
+export const kindOf = (error: unknown): FailureKind => (error instanceof Failure ? error.kind : 'server');
+
+export function isWorthRetrying(error: unknown): boolean {
+  return kindOf(error) === 'network' || kindOf(error) === 'server';
+}

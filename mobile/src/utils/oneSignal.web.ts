@@ -1,0 +1,2 @@
+/** Pushes go to the phone app only. */
+export const oneSignal = (): null => null;

@@ -1,0 +1,57 @@
+/** The forms' rules. They test text only: yup's own casts would read "4 12" as 412. */
+import {
+  isCalendarDate,
+  isEmail,
+  isValidThreshold,
+  PASSWORD_LENGTH,
+  THRESHOLD_RANGES,
+  type Thresholds,
+} from '@ventmon/core';
+import { string, type StringSchema } from 'yup';
+import { i18n } from './i18n';
+
+type Rule = StringSchema<string | undefined>;
+
+const rule = (message: () => string, isValid: (text: string) => boolean): Rule =>
+  string().test({ message, test: (text = '') => isValid(text) });
+
+/** Takes a decimal point or comma, whichever the keypad has. */
+export function parseDecimal(text: string): number {
+  return /^(\d+[.,]?\d*|[.,]\d+)$/.test(text.trim()) ? Number(text.trim().replace(',', '.')) : NaN;
+}
+
+/** Puts the hyphens of YYYY-MM-DD in as digits are typed, so that a number pad is enough. */
+export function maskDate(text: string): string {
+  const digits = text.replace(/\D/g, '');
+  return [digits.slice(0, 4), digits.slice(4, 6), digits.slice(6, 8)].filter(Boolean).join('-');
+}
+
+export const required = rule(
+  () => i18n.t('validation.required'),
+  (text) => text.trim() !== '',
+);
+export const requiredNote = rule(
+  () => i18n.t('validation.note'),
+  (text) => text.trim() !== '',
+);
+export const email = rule(
+  () => i18n.t('validation.email'),
+  (text) => isEmail(text.trim()),
+);
+export const date = rule(() => i18n.t('validation.date'), isCalendarDate);
+export const optionalDate = rule(
+  () => i18n.t('validation.date'),
+  (text) => !text || isCalendarDate(text),
+);
+export const newPassword = rule(
+  () => i18n.t('validation.password', PASSWORD_LENGTH),
+  ({ length }) => length >= PASSWORD_LENGTH.min && length <= PASSWORD_LENGTH.max,
+);
+
+export function threshold(name: keyof Thresholds): Rule {
+  const { min, max, whole } = THRESHOLD_RANGES[name];
+  return rule(
+    () => i18n.t(whole ? 'validation.wholeRange' : 'validation.range', { min, max }),
+    (text) => isValidThreshold(name, parseDecimal(text)),
+  );
+}

@@ -1,0 +1,59 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup, configure, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import * as SecureStore from 'expo-secure-store';
+import { i18n } from '../src/utils/i18n';
+import { endSession, saveSession } from '../src/utils/session';
+
+// The router's helper mocks Reanimated too thinly for the swipeable rows, so the real one is used.
+jest.dontMock('react-native-reanimated');
+configure({ asyncUtilTimeout: 20_000 });
+
+export const secureItems = SecureStore.items;
+
+beforeEach(async () => {
+  // The real server's replies arrive in their own time, outside any `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await AsyncStorage.setItem('installed', 'yes');
+});
+
+afterEach(async () => {
+  await cleanup();
+  network.intercept = undefined;
+  await endSession('signedOut');
+  await i18n.changeLanguage('en');
+  jest.clearAllMocks();
+});
+
+/** Starts the whole app with what the phone has stored, after closing it if it is running. */
+export async function launch(initialUrl = '/') {
+  await cleanup();
+  const rendering = renderRouter('./app', { initialUrl });
+  // The router's helper turns fake timers on, but these tests wait for a real server.
+  jest.useRealTimers();
+  await rendering;
+}
+
+export async function launchAs(person, initialUrl) {
+  await saveSession(await person.newSession());
+  await launch(initialUrl);
+}
+
+export const see = async (text) => (await screen.findAllByText(text))[0];
+export const press = async (name, role = 'button') =>
+  fireEvent.press((await screen.findAllByRole(role, { name }))[0]);
+export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export function goOffline() {
+  network.intercept = () => Promise.reject(new Error('Network Error'));
+}
+
+/** Holds every request until the returned function fails them all and restores the network. */
+export function holdRequests() {
+  const { promise, reject } = Promise.withResolvers();
+  network.intercept = () => promise;
+  return () => {
+    network.intercept = undefined;
+    reject(new Error('Network Error'));
+  };
+}

@@ -1,0 +1,44 @@
+/** Stand-ins for a phone's native modules, and a network that a test can cut on its way to the real server. */
+import { readFileSync } from 'node:fs';
+import { Agent } from 'node:https';
+import axios from 'axios';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    items,
+    getItemAsync: async (name) => items.get(name) ?? null,
+    setItemAsync: async (name, value) => void items.set(name, value),
+    deleteItemAsync: async (name) => void items.delete(name),
+  };
+});
+
+jest.mock('react-native-onesignal', () => ({
+  OneSignal: {
+    initialize: jest.fn(),
+    login: jest.fn(),
+    logout: jest.fn(),
+    User: { pushSubscription: { optIn: jest.fn(), optOut: jest.fn() } },
+    Notifications: {
+      getPermissionAsync: jest.fn(),
+      canRequestPermission: jest.fn(),
+      addEventListener: jest.fn(),
+      removeEventListener: jest.fn(),
+    },
+  },
+}));
+
+const http = axios.getAdapter('http');
+globalThis.network = { intercept: undefined };
+Object.assign(axios.defaults, {
+  proxy: false,
+  httpsAgent: new Agent({ ca: readFileSync(process.env.TEST_CERTIFICATE) }),
+  adapter: (config) => globalThis.network.intercept?.(config, http) ?? http(config),
+});
