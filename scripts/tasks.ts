@@ -53,7 +53,7 @@ const tasks: Record<string, () => Promise<void>> = {
     await buildProduct();
     provideBrowser();
     run('node', ['scripts/openapi.ts']);
-    run('node', ['e2e/screenshots.ts']);
+    run('node', ['--no-warnings', 'e2e/screenshots.ts']);
   },
 };
 

@@ -1,0 +1,58 @@
+import { chromium } from 'playwright-core';
+import { later } from '../server/test/support/machine.ts';
+
+export const PHONE = { width: 360, height: 740 };
+export const DESK = { width: 1280, height: 800 };
+
+export const BEHIND = '[aria-hidden=true], [aria-hidden=true] *, [inert] *';
+
+export async function launchBrowser({ textScale = 1 } = {}) {
+  const browser = await chromium.launch({
+    executablePath: process.env.CHROMIUM,
+    // The second flag is the browser's own text size setting.
+    args: ['--disable-quic', `--blink-settings=defaultFontSize=${16 * textScale}`],
+  });
+  later(() => browser.close());
+  return browser;
+}
+
+/** A fresh browser profile on the app, with the few gestures that the tests need. */
+export async function openApp(browser, url, options = {}) {
+  const context = await browser.newContext({
+    viewport: PHONE,
+    locale: 'en-GB',
+    ignoreHTTPSErrors: true,
+    ...options,
+  });
+  context.setDefaultTimeout(20_000);
+  const page = await context.newPage();
+  const errors = [];
+  page.on('pageerror', (error) => errors.push(error.message));
+
+  // Screens that are not in front stay in the page.
+  const inFront = page.locator(`:not(${BEHIND})`);
+  const text = (content) => page.getByText(content, { exact: true }).and(inFront).filter({ visible: true });
+  const role = (kind, name) => page.getByRole(kind, { name, exact: true }).and(inFront);
+  const app = {
+    page,
+    context,
+    errors,
+    text,
+    role,
+    see: (content) => text(content).first().waitFor(),
+    seeNo: (content) => text(content).first().waitFor({ state: 'detached' }),
+    press: (name) => role('button', name).first().click(),
+    choose: (name) => role('radio', name).click(),
+    tab: (name) => role('tab', name).click(),
+    type: (label, value) => role('textbox', label).fill(value),
+    async signIn(email, password) {
+      await page.locator('input[autocomplete=username]').fill(email);
+      await page.locator('input[autocomplete=current-password]').fill(password);
+      await page.keyboard.press('Enter');
+      await page.getByRole('tablist').waitFor();
+      return app;
+    },
+  };
+  await page.goto(url);
+  return app;
+}

@@ -1,0 +1,150 @@
+import { expect, test } from 'vitest';
+import { ADMIN_EMAIL, night, PASSWORD } from '../server/test/support/api.ts';
+import { daysAgo } from '../server/test/support/program.ts';
+import { DESK } from './browser.ts';
+import { browserSuite } from './suite.ts';
+
+const suite = browserSuite();
+
+async function setPassword(link, email, password = PASSWORD) {
+  const app = await suite.open({}, link);
+  await app.type('New password', 'password');
+  await app.press('Set password');
+  await app.see(/too easy to guess/);
+  await app.type('New password', password);
+  await app.press('Set password');
+  await app.see(/Your password is set/);
+  await app.press('Go to sign in');
+  return app.signIn(email, password);
+}
+
+test('a clinic enrols a patient and follows them, by clicks alone', async () => {
+  const admin = await (
+    await suite.open({ viewport: DESK, permissions: ['clipboard-read', 'clipboard-write'] })
+  ).signIn(ADMIN_EMAIL, PASSWORD);
+  await admin.see(/No import has run yet/);
+  const create = async (role, fields) => {
+    await admin.press('New account');
+    await admin.choose(role);
+    for (const [label, value] of Object.entries(fields)) await admin.type(label, value);
+    await admin.press('Create account');
+    await admin.press('Copy link');
+    await admin.see('Link copied.');
+    const link = await admin.page.evaluate(() => navigator.clipboard.readText());
+    await admin.press('Back');
+    return link;
+  };
+  await admin.tab('Admin');
+  const nurseLink = await create('Clinician', {
+    'Full name': 'Nora Synthetic',
+    'E-mail': 'nora@clinic.example',
+  });
+  const patientLink = await create('Patient', {
+    'Full name': 'Pablo Synthetic',
+    'E-mail': 'pablo@clinic.example',
+    'Record number': 'H-2291',
+    'Date of birth': '19480229',
+  });
+
+  await admin.see(/^1 patient has no active clinician/);
+  await admin.press('Show them');
+  await admin.seeNo('Nora Synthetic');
+  await admin.press(/^Pablo Synthetic/);
+  await admin.press('Care team and ventilator');
+  await admin.type('Ventilator serial', 'vt-55001');
+  await admin.role('checkbox', /^Nora Synthetic/).click();
+  await admin.press('Save');
+  await admin.see('VT-55001');
+  await admin.seeNo(/No active clinician/);
+  expect(await admin.page.evaluate(() => JSON.stringify(sessionStorage))).not.toContain('#token=');
+
+  await suite.server.import([
+    night('VT-55001', daysAgo(3)),
+    night('VT-55001', daysAgo(2), { usageMin: 300 }),
+  ]);
+  const patient = await setPassword(patientLink, 'pablo@clinic.example');
+  await patient.see('5.0 h');
+  await patient.tab('Profile');
+  for (const detail of ['Pablo Synthetic', '29 February 1948', 'Nora Synthetic', 'VT-55001'])
+    await patient.see(detail);
+
+  const nurse = await setPassword(nurseLink, 'nora@clinic.example');
+  await nurse.see('No open alerts');
+  await nurse.tab('Patients');
+  await nurse.press(/^Pablo Synthetic/);
+  await nurse.press('Thresholds');
+  await nurse.type('Minimum usage (hours)', '4 12');
+  await nurse.press('Save');
+  await nurse.see('Enter a number from 0 to 24.');
+  await nurse.type('Minimum usage (hours)', '6,5');
+  await nurse.press('Back');
+  await nurse.press('Keep editing');
+  await nurse.press('Save');
+  await nurse.see('Goal: at least 6.5 h');
+
+  await suite.server.import(night('VT-55001', daysAgo(1), { usageMin: 380 }));
+  await nurse.press('Back');
+  await nurse.tab('Alerts');
+  await nurse.see('Low usage: 6 h 20 min, goal 6.5 h');
+  await nurse.press(/^Acknowledge: /);
+  await nurse.see('No open alerts');
+  await nurse.choose('Acknowledged');
+  await nurse.press(/^Pablo Synthetic/);
+  await nurse.choose('Alert history');
+  await nurse.press(/^Resolve: /);
+  await nurse.type('Note', 'Phoned; had a cold');
+  await nurse.press('Resolve alert');
+  await nurse.see('Resolved by Nora Synthetic');
+
+  await patient.choose('Español');
+  await patient.tab('Evolución');
+  await patient.see('Días ≥ 6,5 h');
+  await patient.tab('Hoy');
+  await patient.see('6,3 h');
+  await patient.see(/^\p{L}+, \d+ de \p{L}+ de \d{4}$/u);
+
+  await admin.press('Deactivate');
+  await admin.page.getByRole('dialog').getByRole('button', { name: 'Deactivate' }).click();
+  await admin.see('Deactivated');
+  await patient.tab('Evolución');
+  await patient.see('Su sesión ha terminado. Inicie sesión de nuevo.');
+});
+
+test('a forgotten password is replaced through the mailed link', async () => {
+  const { email } = (await suite.server.addClinician()).user;
+  const app = await suite.open();
+  await app.type('E-mail', email);
+  await app.type('Password', 'not the password');
+  await app.press('Sign in');
+  await app.see('The e-mail or password is wrong.');
+  await app.press('Forgot password?');
+  await app.see('Send link');
+  await app.type('E-mail', email);
+  await app.press('Send link');
+  await app.see(/a link is on its way/);
+
+  const mail = () => suite.smtp.messages.find(({ subject }) => subject.startsWith('Choose a new'));
+  await expect.poll(mail).toBeDefined();
+  await (await setPassword(mail().link, email, 'a different long phrase')).see('No open alerts');
+});
+
+test('an edit is refused at its field, and is discarded only after a question', async () => {
+  const [first, second] = [await suite.server.addClinician(), await suite.server.addClinician()];
+  const app = await suite.signIn(suite.server.admin);
+  await app.tab('Admin');
+  await app.type(/^Search/, second.user.email);
+  await app.press(new RegExp(`^${second.user.fullName}`));
+  await app.press('Edit details');
+  await app.type('E-mail', first.user.email);
+  await app.press('Save');
+  await app.see('Another account has this e-mail.');
+  await app.press('Back');
+  await app.press('Discard');
+  await app.see(second.user.email);
+
+  await app.press('Edit details');
+  await app.role('switch', 'Administrator').click();
+  await app.press('Save');
+  await app.see('Changes saved.');
+  expect((await second.ok('GET', '/me')).isAdmin).toBe(true);
+});

@@ -1,0 +1,69 @@
+import { afterAll, afterEach, beforeAll, expect } from 'vitest';
+import { IMPORT_KEY, PASSWORD } from '../server/test/support/api.ts';
+import { cleanUp, tempDir } from '../server/test/support/machine.ts';
+import { startOneSignal, startSmtp } from '../server/test/support/outside.ts';
+import { serveSignedIn } from '../server/test/support/program.ts';
+import { launchBrowser, openApp } from './browser.ts';
+
+/** Nothing that a measure could be logged under is among these. */
+const LOG_FIELDS =
+  'level time msg method route status userId ip stored unchanged unmatched rejected serials raised pushId result'.split(
+    ' ',
+  );
+
+/** Fails if the log holds a name, an e-mail address, a measure, search text or a token. */
+export function expectCleanLog(log, secrets) {
+  const fields = new Set(
+    log
+      .trim()
+      .split('\n')
+      .flatMap((line) => Object.keys(JSON.parse(line))),
+  );
+  expect([...fields].filter((field) => !LOG_FIELDS.includes(field))).toEqual([]);
+  expect(log.match(/@|\?|[\w-]{43}/g)).toBeNull();
+  expect(secrets.filter((secret) => log.toLowerCase().includes(secret.toLowerCase()))).toEqual([]);
+}
+
+/** One real server and browser for a file's tests. Its log is checked once they have all run. */
+export function browserSuite() {
+  const suite = {
+    async open(options, url = suite.server.url) {
+      const app = await openApp(browser, url, options);
+      app.page.on('request', (request) => searches.push(...new URL(request.url()).searchParams.getAll('q')));
+      apps.push(app);
+      return app;
+    },
+    signIn: async ({ user }, options) => (await suite.open(options)).signIn(user.email, PASSWORD),
+  };
+  const [apps, searches] = [[], []];
+  let browser;
+
+  beforeAll(async () => {
+    [suite.oneSignal, suite.smtp, browser] = await Promise.all([
+      startOneSignal(),
+      startSmtp(),
+      launchBrowser(),
+    ]);
+    suite.server = await serveSignedIn({ DATA_DIR: tempDir(), ...suite.oneSignal.env, ...suite.smtp.env });
+  });
+
+  afterEach(async () => {
+    const used = apps.splice(0);
+    await Promise.all(used.map(({ context }) => context.close()));
+    expect(used.flatMap(({ errors }) => errors)).toEqual([]);
+  });
+
+  afterAll(async () => {
+    try {
+      const users = await (await suite.server.signInAdmin()).all('/admin/users');
+      const personal = users.flatMap(({ fullName, patient }) => [
+        fullName,
+        ...(patient ? [patient.mrn, patient.dateOfBirth] : []),
+      ]);
+      expectCleanLog((await suite.server.stop()).stderr, [...personal, ...searches, PASSWORD, IMPORT_KEY]);
+    } finally {
+      await cleanUp();
+    }
+  });
+  return suite;
+}

@@ -1,0 +1,102 @@
+/** Walks through every screen of the demo, and calls `visit` on each. */
+import { en } from '../mobile/src/utils/translations/en.ts';
+import { es } from '../mobile/src/utils/translations/es.ts';
+import { DESK, launchBrowser, openApp, PHONE } from './browser.ts';
+
+export const VIEWS = {
+  phone: { viewport: PHONE, language: 'en' },
+  'phone-dark-spanish': { viewport: PHONE, language: 'es', colorScheme: 'dark' },
+  'phone-large-spanish': { viewport: PHONE, language: 'es', textScale: 2 },
+  desk: { viewport: DESK, language: 'en' },
+  'desk-dark-large': { viewport: DESK, language: 'en', colorScheme: 'dark', textScale: 2 },
+};
+
+export async function tour(demo, { language, textScale, ...options }, visit) {
+  const t = { en, es }[language];
+  const password = /Password +(\S+)/.exec(demo.output.stdout)[1];
+  const app = await openApp(await launchBrowser({ textScale }), demo.url, { ...options, locale: language });
+  const stop = async (name, content) => {
+    await app.see(content);
+    await app.seeNo(t.common.loading);
+    await visit(name, app);
+  };
+  const signInAs = async (name) => {
+    const email = `${name}@demo.example`;
+    await (await demo.signIn(email, password)).ok('PATCH', '/me', { language });
+    await app.signIn(email, password);
+  };
+  const signOut = async (name) => {
+    await app.tab(t.tabs.profile);
+    await stop(name, t.profile.notifications);
+    await app.press(t.profile.signOut);
+  };
+  const back = () => app.press(t.common.back);
+
+  await stop('sign-in', t.signIn.forgot);
+  await app.press(t.signIn.forgot);
+  await app.press(t.forgot.submit);
+  await stop('forgot-password', t.validation.email);
+  await app.page.goto(`${demo.url}/set-password#token=example`);
+  await stop('set-password', t.setPassword.field);
+  await app.press(t.forgot.backToSignIn);
+
+  await signInAs('patient');
+  await stop('today', t.night.goalMet);
+  await app.tab(t.tabs.trends);
+  await app.choose(/^14/);
+  await stop('trends', t.trends.nights);
+  await app.choose(/^28/);
+  await app.choose(t.parameters.leak95Lpm);
+  await stop('trends-leak', t.trends.nights);
+  await app.press(new RegExp(t.trends.unused));
+  await stop('day-detail', t.night.unused);
+  await back();
+  await signOut('profile');
+
+  await signInAs('admin');
+  await stop('alerts', /^Carmen/);
+  await app.press(new RegExp(`^${t.alerts.resolve}: Carmen`));
+  await app.press(t.alerts.submit);
+  await stop('resolve', t.validation.note);
+  await app.press(t.common.cancel);
+  await app.choose(t.alerts.filters.resolved);
+  await stop('alerts-empty', t.alerts.empty.resolved);
+  await app.tab(t.tabs.patients);
+  await stop('patients', /^Carmen/);
+  await app.press(/^Carmen/);
+  await stop('patient', t.night.aboveLimit);
+  await app.choose(t.patients.sections.alerts);
+  await stop('patient-alerts', t.alerts.status.open);
+  await app.press(t.thresholds.title);
+  await app.type(t.thresholds.maxAhi, '101');
+  await app.press(t.common.save);
+  await stop('thresholds', t.thresholds.intro);
+  await back();
+  await stop('discard', t.common.discardTitle);
+  await app.press(t.common.discard);
+  await back();
+
+  await app.tab(t.tabs.administration);
+  await stop('admin', t.admin.showUnattended);
+  await app.press(t.admin.newAccount);
+  await stop('new-account', t.fields.mrn);
+  await back();
+  await app.press(/^Carmen/);
+  await app.press(t.admin.makeLink);
+  await stop('account', t.admin.copy);
+  await app.press(t.admin.edit);
+  await stop('edit-account', t.common.save);
+  await back();
+  await app.press(t.links.title);
+  await stop('links', /^Alex/);
+  await back();
+  await back();
+
+  await app.context.setOffline(true);
+  await app.tab(t.tabs.patients);
+  await stop('offline', t.common.retry);
+  await app.context.setOffline(false);
+  await signOut('profile-staff');
+  await app.context.browser().close();
+  return app.errors;
+}
