@@ -109,12 +109,12 @@ test('a failed feed read changes nothing and is retried; a good one is not repea
   await tick();
   expect(await feedFailing()).toBe(true);
   writeFileSync(file, whole.slice(0, -30));
-  clinic.pass(6 * MINUTE);
+  clinic.pass(MINUTE);
   await tick();
   expect([await patient.days(), await feedFailing()]).toEqual([[], true]);
 
   writeFileSync(file, whole);
-  clinic.pass(6 * MINUTE);
+  clinic.pass(MINUTE);
   await tick();
   expect([(await patient.days()).length, await feedFailing()]).toEqual([2, false]);
 

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { addDays } from '@ventmon/core';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
@@ -71,6 +72,22 @@ test('other requests are answered during a large import', async () => {
   await clinic.admin.ok('GET', '/me');
   expect(done).toBeLessThan(10_000);
   await importing;
+});
+
+test('a prepared query waits for an open transaction, and recovers from an error', async () => {
+  const { db, prepared } = clinic.services.database;
+  const read = (id) => prepared(sql`select mrn from patients where id = ${id}`);
+  let during;
+  const rolledBack = db.transaction().execute(async (tx) => {
+    await tx.updateTable('patients').set({ mrn: 'UNCOMMITTED' }).execute();
+    during = read(patient.id);
+    await sleep(50);
+    throw new Error('Roll back');
+  });
+  await expect(rolledBack).rejects.toThrow('Roll back');
+  expect(await during).toEqual([{ mrn: patient.mrn }]);
+  await expect(read('not an id')).rejects.toThrow('uuid');
+  expect(await read(patient.id)).toEqual([{ mrn: patient.mrn }]);
 });
 
 test('a database from a newer release is refused, not damaged', async () => {

@@ -20,9 +20,13 @@ const NEWEST_FIRST = sql`order by alerts.date desc, alerts.patient_id desc, aler
 
 /** The newest visible alerts that meet any of the conditions, each of which can follow an index. */
 async function findAlerts(db: Db, actor: Actor, conditions: RawBuilder<unknown>[]): Promise<Alert[]> {
-  const branches = conditions.map(
-    (condition) =>
-      sql`(select * from alerts where ${visibleTo(actor, 'alerts.patient_id')} and ${condition} ${NEWEST_FIRST})`,
+  // A caseload is read patient by patient, so that its cost does not grow with the rest of the clinic.
+  const branches = conditions.map((condition) =>
+    actor.isAdmin
+      ? sql`(select * from alerts where ${visibleTo(actor, 'alerts.patient_id')} and ${condition} ${NEWEST_FIRST})`
+      : sql`(select own.* from patients, lateral (
+          select * from alerts where patient_id = patients.id and ${condition} ${NEWEST_FIRST}
+        ) own where ${visibleTo(actor, 'patients.id')})`,
   );
   // Notes are the staff's own, and can follow a night from one patient to another.
   const { rows } = await sql<Alert>`
@@ -31,7 +35,9 @@ async function findAlerts(db: Db, actor: Actor, conditions: RawBuilder<unknown>[
       ${actor.role === 'patient' ? sql`null` : sql`note`} as note,
       (select full_name from patients join users on users.id = user_id where patients.id = patient_id) as "patientName",
       (select full_name from users where users.id = handled_by) as "handledByName"
-    from (${sql.join(branches, sql` union all `)}) alerts ${NEWEST_FIRST}`.execute(db);
+    from (select * from (${sql.join(branches, sql` union all `)}) alerts ${NEWEST_FIRST}) alerts ${NEWEST_FIRST}`.execute(
+    db,
+  );
   return rows;
 }
 

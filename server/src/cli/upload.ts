@@ -28,6 +28,9 @@ export async function upload(
       peer.fingerprint256 === fingerprint256 ? undefined : new Error('Wrong certificate'),
   }).end(bytes);
 
+  let isReached = false;
+  sending.on('socket', (socket) => socket.on('secureConnect', () => (isReached = true)));
+
   try {
     const [response] = (await once(sending, 'response')) as [IncomingMessage];
     sending.on('error', (error) => response.destroy(error));
@@ -38,8 +41,9 @@ export async function upload(
       else throw new OperatorError(message.message);
     }
   } catch (error) {
+    // After a crash, nothing listens at the address, or something else does.
+    if (!isReached) return null;
     const { code } = error as NodeJS.ErrnoException;
-    if (code === 'ECONNREFUSED') return null;
     if (code !== 'ECONNRESET' && code !== 'EPIPE') throw error;
   }
   throw new OperatorError(INTERRUPTED);

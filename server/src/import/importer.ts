@@ -6,6 +6,7 @@ import { releasePushes } from '../push/outbox.ts';
 import type { Services } from '../services.ts';
 import { storeBatch } from './batch.ts';
 import type { ParsedImport } from './parse.ts';
+import type { Night } from './records.ts';
 
 export interface Progress {
   done: number;
@@ -14,6 +15,16 @@ export interface Progress {
 
 const OVERDUE_AFTER = 36 * HOUR;
 const LOGGED_SERIALS = 1000;
+
+/** Cuts between serials where it can: two batches that share a patient would wait for each other. */
+function* cutIntoBatches(nights: Night[], size: number): Generator<Night[]> {
+  for (let start = 0, end = 0; start < nights.length; start = end) {
+    end = start + size;
+    while (end > start && end < nights.length && nights[end]!.serial === nights[end - 1]!.serial) end--;
+    if (end === start) end += size;
+    yield nights.slice(start, end);
+  }
+}
 
 /**
  * The one importer, behind the API, the command line and the daily feed. Each batch is a
@@ -29,12 +40,12 @@ export async function storeImport(
   const run = { id: randomUUID(), at: clock.now() };
   const counts = { stored: 0, unchanged: 0 };
   const unmatched = new Set<string>();
-  let next = 0;
+  const batches = cutIntoBatches(nights, batch.size);
   let done = 0;
 
   const work = async (): Promise<void> => {
-    while (next < nights.length) {
-      const slice = nights.slice(next, (next += batch.size));
+    // The workers share one generator, so a failure in one ends it for all.
+    for (const slice of batches) {
       const result = await db.transaction().execute((tx) => storeBatch(tx, run, slice));
       counts.stored += result.stored;
       counts.unchanged += result.unchanged;
@@ -43,11 +54,7 @@ export async function storeImport(
       await breathe();
     }
   };
-  const stopOthers = (error: unknown): never => {
-    next = nights.length;
-    throw error;
-  };
-  await Promise.all(Array.from({ length: batch.parallel }, () => work().catch(stopOthers)));
+  await Promise.all(Array.from({ length: batch.parallel }, work));
 
   await releasePushes(db, run);
   await db.updateTable('clinic').set({ last_import_at: clock.now() }).execute();

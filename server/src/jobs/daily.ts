@@ -9,7 +9,6 @@ import { describeError } from '../log.ts';
 import type { Services } from '../services.ts';
 import type { Settings } from '../settings.ts';
 
-const FEED_RETRY = 5 * MINUTE;
 /** How long other servers keep away from a run. It only matters if the run's server dies. */
 const LEASE = 10 * MINUTE;
 
@@ -36,7 +35,7 @@ async function importFeed(
 
 /**
  * Returns a function to call often. It does what is due of the daily work: the feed, then the
- * check for silent ventilators. A run that was missed is therefore made up at the next start.
+ * check for silent ventilators. A run that was missed or failed is therefore made up at the next call.
  */
 export function dailyJob(
   services: Services,
@@ -57,16 +56,12 @@ export function dailyJob(
       .where((eb) =>
         eb('daily_lease_until', 'is', null).or(eb('daily_lease_until', '<', clock.now().toISOString())),
       )
-      .returning(['feed_read_for', 'feed_failed_at'])
+      .returning('feed_read_for')
       .executeTakeFirst();
     if (!clinic) return;
 
     try {
-      const failedLately =
-        clinic.feed_failed_at !== null && new Date(clinic.feed_failed_at) > clock.fromNow(-FEED_RETRY);
-      const isFirstTick = checkedFor === undefined;
-      if (feed && (clinic.feed_read_for ?? '') < day && (isFirstTick || !failedLately))
-        await importFeed(services, feed, day);
+      if (feed && (clinic.feed_read_for ?? '') < day) await importFeed(services, feed, day);
       if (checkedFor !== day) await raiseSilenceAlerts(services, day);
       checkedFor = day;
     } finally {

@@ -13,7 +13,7 @@ export const READING_COLUMNS = sql`usage_minutes as "usageMinutes", leak_median_
   minute_vent_lpm as "minuteVentLpm"`;
 
 const DAY_COLUMNS = sql`id, patient_id as "patientId", date, ${READING_COLUMNS},
-  to_char(received_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "receivedAt"`;
+  to_char(received_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "receivedAt"`;
 
 /** A page of days as JSON text. This is the busiest read, so the database writes the reply itself. */
 export async function daysAsJson(

@@ -101,6 +101,7 @@ export const statements: string[] = [
     check (status <> 'resolved' or note is not null or (corrected and handled_by is null))
   )`,
   `create index alerts_newest_first on alerts (status, date, patient_id, rule)`,
+  `create index alerts_unresolved on alerts (patient_id, status, date, rule) where status <> 'resolved'`,
   `create index alerts_of_silence on alerts (patient_id, date) where rule = 'no_data'`,
 
   `create table pushes (

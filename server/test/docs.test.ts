@@ -1,0 +1,21 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { describeApi } from '../../scripts/apiDocument.ts';
+import { readSettings } from '../src/settings.ts';
+import { ROOT } from './support/machine.ts';
+
+const read = (name) => readFileSync(join(ROOT, 'docs', name), 'utf8');
+
+test('openapi.json is what the route schemas generate; `npm run docs` renews it', async () => {
+  expect(JSON.parse(read('openapi.json'))).toEqual(JSON.parse(JSON.stringify(await describeApi())));
+});
+
+test('the manual lists exactly the settings that the server reads', () => {
+  const names = new Set();
+  readSettings(new Proxy({ FEED_URL: 'feed.jsonl' }, { get: (env, name) => (names.add(name), env[name]) }));
+  const listed = read('running.md')
+    .match(/^\| `[A-Z].*?\|/gm)
+    .flatMap((cell) => cell.match(/[A-Z_]{4,}/g) ?? []);
+  expect(listed.sort()).toEqual([...names].sort());
+});
