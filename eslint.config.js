@@ -37,6 +37,8 @@ export default defineConfig(
   globalIgnores(['dist', 'data', '.cache', 'mobile/{.expo,android,ios}']),
   expo,
   { settings: { 'import/resolver': { typescript: true } }, rules: { eqeqeq: 'error' } },
+  // That rule is about Metro's inlining, which only the app goes through.
+  { ignores: ['mobile/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import * as SecureStore from 'expo-secure-store';
 import { i18n } from '../src/utils/i18n';
 import { endSession, saveSession } from '../src/utils/session';
 
@@ -9,7 +8,7 @@ import { endSession, saveSession } from '../src/utils/session';
 jest.dontMock('react-native-reanimated');
 configure({ asyncUtilTimeout: 20_000 });
 
-export const secureItems = SecureStore.items;
+export const secureItems = jest.requireMock('expo-secure-store').items;
 
 beforeEach(async () => {
   // The real server's replies arrive in their own time, outside any `act`.

@@ -1,7 +1,7 @@
 /** Stand-ins for a phone's native modules, and a network that a test can cut on its way to the real server. */
 import { readFileSync } from 'node:fs';
 import { Agent } from 'node:https';
-import axios from 'axios';
+import axios, { getAdapter } from 'axios';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -35,7 +35,7 @@ jest.mock('react-native-onesignal', () => ({
   },
 }));
 
-const http = axios.getAdapter('http');
+const http = getAdapter('http');
 globalThis.network = { intercept: undefined };
 Object.assign(axios.defaults, {
   proxy: false,

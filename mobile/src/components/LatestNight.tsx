@@ -15,6 +15,7 @@ export function NoNightsYet(): ReactElement {
 export function LatestNight({ summary: { latest, today, patient } }: { summary: Summary }): ReactElement {
   const { t } = useTranslation();
   if (!latest) return <NoNightsYet />;
+  // Until the day's import has run, the latest night is normally two days old.
   const age = daysBetween(latest.date, today);
   return (
     <>
@@ -23,7 +24,13 @@ export function LatestNight({ summary: { latest, today, patient } }: { summary: 
         thresholds={patient.thresholds}
         caption={t('night.latestNight')}
         notice={
-          age > 1 && <Notice tone="warning" icon="calendar" text={t('night.notRecent', { count: age })} />
+          age > 1 && (
+            <Notice
+              tone={age > 2 ? 'warning' : 'info'}
+              icon="calendar"
+              text={t('night.notRecent', { count: age })}
+            />
+          )
         }
       />
       {patient.lastSyncAt && (
