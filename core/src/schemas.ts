@@ -197,7 +197,7 @@ export const alertChange = z
     message: 'Resolving an alert takes a note',
   });
 
-export const page = z.object({ cursor: z.string().max(4000).optional() });
+const page = z.object({ cursor: z.string().max(4000).optional() });
 
 export const search = page.extend({
   q: line(MAX_LENGTH.search)

@@ -108,10 +108,11 @@ test('a failed feed read changes nothing and is retried; a good one is not repea
 
   await tick();
   expect(await feedFailing()).toBe(true);
-  writeFileSync(file, whole.slice(0, -30));
-  clinic.pass(MINUTE);
-  await tick();
-  expect([await patient.days(), await feedFailing()]).toEqual([[], true]);
+  for (const broken of ['', whole.slice(0, -30)]) {
+    writeFileSync(file, broken);
+    await tick();
+    expect([await patient.days(), await feedFailing()]).toEqual([[], true]);
+  }
 
   writeFileSync(file, whole);
   clinic.pass(MINUTE);

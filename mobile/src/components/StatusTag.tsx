@@ -12,7 +12,7 @@ const TONES = {
   neutral: { color: 'muted', fill: 'page', icon: 'minus-circle' },
 } as const satisfies Record<string, { color: Color; fill: Color; icon: IconName }>;
 
-export type Tone = keyof typeof TONES;
+type Tone = keyof typeof TONES;
 
 interface Props {
   tone: Tone;

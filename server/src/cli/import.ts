@@ -61,6 +61,7 @@ export async function importFile(file: string): Promise<number> {
   console.log(
     `Stored ${count(stored)}, unchanged ${count(unchanged)}, unmatched serials ${count(unmatched.length)}, rejected rows ${count(rejectedRows)}.`,
   );
+  if (!stored && !unchanged && !unmatched.length && !rejectedRows) console.log('The file holds no records.');
   if (unmatched.length)
     console.log(
       'No patient held these ventilators on some of the nights. Link them under Admin, then import again:',

@@ -79,6 +79,12 @@ describe('rejects a record with', () => {
     ]);
   });
 
+  test('NaN on its line, naming it', async () => {
+    expect((await parse(lines.replace('null', 'NaN'))).rejected).toEqual([
+      { row: 2, field: 'record', reason: expect.stringContaining('NaN') },
+    ]);
+  });
+
   test('broken JSON on its line, keeping the other lines', async () => {
     const parsed = await parse(`{"serial":"VT\n${lines}null\nTotal: 2`);
     expect([parsed.nights.length, parsed.rejected.map(({ row }) => row)]).toEqual([2, [1, 4, 5]]);
@@ -91,7 +97,9 @@ describe('names the cause for', () => {
     ['a web page', '<!doctype html><p>Sign in', 'HTML'],
     ['UTF-16', Buffer.from(`\uFEFF${lines}`, 'utf16le'), 'UTF-8'],
     ['UTF-16 with no mark', Buffer.from(lines, 'utf16le'), 'UTF-16'],
-    ['single quotes', lines.replaceAll('"', "'"), 'line 1'],
+    ['single quotes', lines.replaceAll('"', "'"), 'double quotes'],
+    ['NaN in an array', JSON.stringify(records).replace('null', 'NaN'), 'NaN'],
+    ['a comment', `// nights, exported\n${JSON.stringify(records)}`, 'comment'],
     ['a mistake inside an array', JSON.stringify(records, null, 1).replace('null', 'None'), 'line 13'],
     ['text after an array', `${JSON.stringify(records)}\n${JSON.stringify(records)}`, 'line 2'],
     ['a huge record', JSON.stringify({ records: Array(20_000).fill(records[0]) }), 'longer than 1 MB'],

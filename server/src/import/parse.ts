@@ -27,8 +27,8 @@ export async function parseImport(bytes: Uint8Array, today: CalendarDate): Promi
   const parsed: ParsedImport = { nights: [], rejected: [] };
   let count = 0;
 
-  for (const { row, value } of splitRows(decode(bytes))) {
-    const record = read(value);
+  for (const { row, value, fault } of splitRows(decode(bytes))) {
+    const record = fault ? { field: 'record', reason: fault } : read(value);
     if (!('reason' in record)) {
       const nights = bySerial.get(record.serial);
       if (nights) nights.set(record.date, record);

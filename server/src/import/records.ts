@@ -92,7 +92,6 @@ export function recordReader(today: CalendarDate): (value: unknown) => Night | R
   });
 
   return (value) => {
-    if (value === undefined) return { field: 'record', reason: 'is not valid JSON' };
     if (typeof value !== 'object' || !value || Array.isArray(value))
       return { field: 'record', reason: 'is not a JSON object' };
 

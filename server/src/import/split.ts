@@ -1,11 +1,13 @@
 /** Cuts an import's text into rows without parsing it whole, which would hold up other requests. */
+import { describeOtherFormat, notValidJson } from './causes.ts';
 import { LIMITS, unreadable } from './limits.ts';
 
 export interface Row {
   /** The line in JSON Lines, or else the position among the records. Counted from 1. */
   row: number;
-  /** Undefined where the row is not JSON. */
   value: unknown;
+  /** Why the row could not be parsed, if it could not. */
+  fault?: string;
 }
 
 const FORMATS = 'Expected one JSON record, a JSON array or JSON Lines.';
@@ -57,14 +59,14 @@ function skipSpace(text: string, from: number): number {
 function* values(text: string, start: number): Generator<Row> {
   const inArray = text[start] === '[';
   let at = inArray ? skipSpace(text, start + 1) : start;
-  const notJson = (): Error =>
-    unreadable(`The text from line ${lineAt(text, at)} on is not valid JSON. ${FORMATS}`);
+  const notJson = (end = at + 80): Error =>
+    unreadable(`The text from line ${lineAt(text, at)} on ${notValidJson(text.slice(at, end))}. ${FORMATS}`);
 
   for (let row = 1; inArray ? text[at] !== ']' : at < text.length; row++) {
     const end = endOfValue(text, at);
     if (end === null) throw inArray || text[at] === '{' ? unreadable(CUT_OFF) : notJson();
     const value = parse(text.slice(at, end));
-    if (value === undefined) throw notJson();
+    if (value === undefined) throw notJson(end);
     yield { row, value };
     at = skipSpace(text, end);
     if (text[at] === ',') at = skipSpace(text, at + 1);
@@ -85,15 +87,8 @@ function* lines(text: string): Generator<Row> {
     const value = parse(line);
     const isLast = value === undefined && skipSpace(text, at) >= text.length;
     if (isLast && line[0] === '{' && endOfValue(line, 0) === null) throw unreadable(CUT_OFF);
-    yield { row, value };
+    yield { row, value, fault: value === undefined ? notValidJson(line) : undefined };
   }
-}
-
-function describeNonJson(head: string): string {
-  if (head.includes('\0')) return 'The data is binary or UTF-16, not UTF-8 text.';
-  if (head.startsWith('<')) return 'The data looks like HTML or XML, not JSON.';
-  if (/^[^\n{]*[,;\t]/.test(head)) return 'The data looks like CSV, not JSON.';
-  return 'The data is not JSON.';
 }
 
 export function splitRows(text: string): Iterable<Row> {
@@ -107,5 +102,5 @@ export function splitRows(text: string): Iterable<Row> {
   const opensIndentedRecord = /^\{\s*\n\s*"/.test(head);
   if (!opensIndentedRecord && head.split('\n', 100).some(isRecord)) return lines(text);
   if (head[0] === '{' && head[1] !== '\0') return values(text, start);
-  throw unreadable(`${describeNonJson(head)} ${FORMATS}`);
+  throw unreadable(`${describeOtherFormat(head)} ${FORMATS}`);
 }

@@ -1,7 +1,7 @@
 import { addDays, type CalendarDate } from '@ventmon/core';
 import { raiseSilenceAlerts } from '../alerts/silence.ts';
 import { MINUTE } from '../clock.ts';
-import { ApiError } from '../errors.ts';
+import { ApiError, OperatorError } from '../errors.ts';
 import { storeImport } from '../import/importer.ts';
 import { parseImport } from '../import/parse.ts';
 import { readFeed } from '../import/sources.ts';
@@ -20,7 +20,10 @@ async function importFeed(
   const { database, clock, log } = services;
   const clinic = database.db.updateTable('clinic');
   try {
-    const { rejected } = await storeImport(services, await parseImport(await readFeed(feed), clock.today()));
+    const bytes = await readFeed(feed);
+    // That is what a failed export leaves behind. A feed with no nights says `[]`.
+    if (!bytes.length) throw new OperatorError('The feed is empty.');
+    const { rejected } = await storeImport(services, await parseImport(bytes, clock.today()));
     if (rejected.length) log.warn({ rejected: rejected.slice(0, 100) }, 'feed rows were rejected');
     await clinic.set({ feed_read_for: day, feed_failed_at: null }).execute();
   } catch (error) {

@@ -8,7 +8,7 @@ export interface Push {
   language: Language;
 }
 
-export type PushOutcome =
+type PushOutcome =
   | { result: 'sent' | 'unsubscribed' | 'refused'; status: number }
   | { result: 'retry'; status?: number; afterSeconds?: number };
 

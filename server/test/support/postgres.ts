@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import pg from 'pg';
 import { freePort, later, tempDir } from './machine.ts';
 
-export const pgProgram = (name) => join(process.env.PG_BIN, name);
+const pgProgram = (name) => join(process.env.PG_BIN, name);
 
 /** A real PostgreSQL with default settings, on a loopback port. */
 export async function startPostgres() {
@@ -24,7 +24,7 @@ export async function startPostgres() {
   return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, start, stop };
 }
 
-export async function createDatabase(clusterUrl) {
+async function createDatabase(clusterUrl) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   const client = new pg.Client(clusterUrl);
   await client.connect();
