@@ -161,7 +161,7 @@ test('checked daily, a silent spell raises one alert, on its Nth night', () => {
       for (let day = 0; day < 40; day++) {
         const previous = raised.length ? { date: raised.at(-1).date, resolvedOn: null } : null;
         const alert = silenceAlert(
-          { lastNight, linkedOn: '1980-01-01', missingDaysAlert, previous },
+          { lastNight, linkedOn: '1980-01-01', heldSince: null, missingDaysAlert, previous },
           addDays(lastNight, day),
         );
         if (alert) raised.push(alert);

@@ -146,6 +146,7 @@ export const importResult = z.object({
 export const importStatus = z.object({
   lastImportAt: instant.nullable(),
   overdue: z.boolean().describe('No import has finished in the last 36 hours'),
+  rejectedRows: z.int().describe('Of the last import'),
   feedFailing: z.boolean(),
 });
 
@@ -180,6 +181,10 @@ export const links = z.object({
   clinicianIds: z.array(id.toLowerCase()).max(100),
   deviceSerial: z.string().overwrite(normalizeSerial).refine(isSerial, 'Must be a serial number').nullable(),
   deviceSince: date.nullish(),
+  wasMistake: z
+    .boolean()
+    .optional()
+    .describe('The patient never had the serial that this replaces, so none of its nights are theirs'),
 });
 
 export const alertChange = z

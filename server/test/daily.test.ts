@@ -81,6 +81,18 @@ describe('no_data', () => {
     ]);
   });
 
+  test('counts through a swap, but not the nights without a ventilator', async () => {
+    const [swapped, resumed] = [await clinic.addPatient(), await clinic.addPatient()];
+    await clinic.import([swapped, resumed].map(({ serial }) => night(serial, '2025-03-09')));
+    await resumed.link(null);
+    await clinic.travelTo('2025-03-12T09:00:00Z');
+    for (const patient of [swapped, resumed]) await patient.link(`${patient.serial}-B`);
+    await runOn(13);
+    expect([await swapped.alerts(), await resumed.alerts()]).toMatchObject([[{ value: 3 }], []]);
+    await runOn(15);
+    expect(await resumed.alerts()).toMatchObject([{ date: '2025-03-14', value: 3 }]);
+  });
+
   test('is not raised for unused nights, without a ventilator, or for a deactivated patient', async () => {
     const [unused, without, gone] = [
       await clinic.addPatient(),
@@ -108,7 +120,7 @@ test('a failed feed read changes nothing and is retried; a good one is not repea
 
   await tick();
   expect(await feedFailing()).toBe(true);
-  for (const broken of ['', whole.slice(0, -30)]) {
+  for (const broken of ['', '\r\n', whole.slice(0, -30)]) {
     writeFileSync(file, broken);
     await tick();
     expect([await patient.days(), await feedFailing()]).toEqual([[], true]);

@@ -117,6 +117,49 @@ describe('backdating', () => {
   });
 });
 
+describe('a mistake', () => {
+  test('in the serial leaves none of its nights with the patient, and the right one starts where it did', async () => {
+    const patient = await clinic.addPatient();
+    await clinic.import(night(patient.serial, '2025-03-08', { ahi: 9 }));
+    await patient.link('VT-INTENDED', undefined, true);
+    expect([await patient.alerts(), await patient.summary()]).toMatchObject([
+      [],
+      { latest: null, patient: { lastSyncAt: null } },
+    ]);
+
+    const holder = await clinic.addPatient({ serial: patient.serial });
+    await clinic.import([night(patient.serial, '2025-03-09'), night('VT-INTENDED', '2025-03-07')]);
+    expect([await datesOf(patient), await datesOf(holder)]).toEqual([
+      ['2025-03-07'],
+      ['2025-03-08', '2025-03-09'],
+    ]);
+    expect(await holder.alerts()).toMatchObject([{ rule: 'high_ahi', status: 'open' }]);
+  });
+
+  test('that is replaced from its own first night gives the earlier holder everything back', async () => {
+    const earlier = await clinic.addPatient();
+    await clinic.import(['02', '03', '04'].map((day) => night(earlier.serial, `2025-03-${day}`)));
+    await earlier.link(null);
+    const patient = await clinic.addPatient({ serial: earlier.serial, since: '2025-03-03' });
+    await patient.link('VT-MEANT', '2025-03-03');
+    expect([(await earlier.days()).length, await patient.days()]).toEqual([3, []]);
+  });
+
+  test('in the first night, once undone, has not applied newer thresholds to old nights', async () => {
+    const patient = await clinic.addPatient();
+    await clinic.import(night(patient.serial, '2025-03-02', { leak95: 30 }));
+    const before = await patient.alerts();
+    await clinic.admin.ok('PUT', `/patients/${patient.id}/thresholds`, {
+      minUsageHours: 8,
+      maxLeakLpm: 40,
+      maxAhi: 5,
+      missingDaysAlert: 3,
+    });
+    for (const since of ['2025-03-08', '2025-03-01']) await patient.link(patient.serial, since);
+    expect(await patient.alerts()).toEqual(before);
+  });
+});
+
 describe('the night of a swap', () => {
   async function swap() {
     const patient = await clinic.addPatient();
@@ -157,5 +200,6 @@ describe('the night of a swap', () => {
     });
     const next = await clinic.addPatient({ serial: patient.serial, since: '2025-03-05' });
     expect([await usageOf(patient), await usageOf(next)]).toEqual([[1], [450]]);
+    expect(await patient.alerts()).toMatchObject([{ rule: 'low_usage', status: 'open' }]);
   });
 });

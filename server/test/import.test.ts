@@ -187,8 +187,11 @@ test('clinicians can tell when the last import ran', async () => {
   expect(await clinic.admin.ok('GET', '/import/status')).toEqual({
     lastImportAt: '2025-03-10T13:00:00.000Z',
     overdue: false,
+    rejectedRows: 0,
     feedFailing: false,
   });
+  await clinic.import([night('VT-1', '10/03/2025')]);
+  expect(await clinic.admin.ok('GET', '/import/status')).toMatchObject({ rejectedRows: 1 });
   await clinic.travelTo('2025-03-12T13:00:00Z');
   expect(await clinic.admin.ok('GET', '/import/status')).toMatchObject({ overdue: true });
 });

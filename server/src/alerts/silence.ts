@@ -22,6 +22,10 @@ export async function raiseSilenceAlerts(
     const { rows } = await sql<Row>`
       select patients.id as "patientId", patients.missing_days_alert as "missingDaysAlert",
         device.linked_on as "linkedOn", previous.date as "previousDate", previous.resolved_at as "resolvedAt",
+        case when not exists (
+          select from device_spans earlier
+          where earlier.patient_id = patients.id and earlier.last_night >= device.first_night - 1
+        ) then device.first_night end as "heldSince",
         (select max(date) from nights where patient_id = patients.id) as "lastNight"
       from patients
       join users on users.id = patients.user_id and users.active

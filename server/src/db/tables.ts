@@ -76,6 +76,7 @@ export interface Tables {
   attempts: { key_hash: string; count: number; resets_at: Instant };
   clinic: {
     last_import_at: MaybeInstant;
+    last_import_rejected: number;
     feed_read_for: CalendarDate | null;
     feed_failed_at: MaybeInstant;
     daily_lease_until: MaybeInstant;

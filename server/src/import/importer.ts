@@ -57,10 +57,13 @@ export async function storeImport(
   await Promise.all(Array.from({ length: batch.parallel }, work));
 
   await releasePushes(db, run);
-  await db.updateTable('clinic').set({ last_import_at: clock.now() }).execute();
-
   const serials = [...unmatched].sort();
   const rejected = rejections.rejected.length + (rejections.rejectedNotListed ?? 0);
+  await db
+    .updateTable('clinic')
+    .set({ last_import_at: clock.now(), last_import_rejected: rejected })
+    .execute();
+
   log.info({ ...counts, unmatched: serials.length, rejected }, 'import finished');
   if (serials.length)
     log.warn({ serials: serials.slice(0, LOGGED_SERIALS) }, 'records that no link covers were dropped');
@@ -72,6 +75,7 @@ export async function getImportStatus({ database: { db }, clock }: Services): Pr
   return {
     lastImportAt: clinic.last_import_at,
     overdue: !clinic.last_import_at || new Date(clinic.last_import_at) < clock.fromNow(-OVERDUE_AFTER),
+    rejectedRows: clinic.last_import_rejected,
     feedFailing: clinic.feed_failed_at !== null,
   };
 }

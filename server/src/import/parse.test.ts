@@ -86,8 +86,8 @@ describe('rejects a record with', () => {
   });
 
   test('broken JSON on its line, keeping the other lines', async () => {
-    const parsed = await parse(`{"serial":"VT\n${lines}null\nTotal: 2`);
-    expect([parsed.nights.length, parsed.rejected.map(({ row }) => row)]).toEqual([2, [1, 4, 5]]);
+    const parsed = await parse(`{"serial":"VT\n${lines}null\nTotal: 2\n{"serial":"VT}\n`);
+    expect([parsed.nights.length, parsed.rejected.map(({ row }) => row)]).toEqual([2, [1, 4, 5, 6]]);
   });
 });
 

@@ -85,8 +85,7 @@ function* lines(text: string): Generator<Row> {
     if (line.includes('{', 1) || line.includes('[')) endOfValue(line, 0);
     checkLength(line.length);
     const value = parse(line);
-    const isLast = value === undefined && skipSpace(text, at) >= text.length;
-    if (isLast && line[0] === '{' && endOfValue(line, 0) === null) throw unreadable(CUT_OFF);
+    if (newline < 0 && line[0] === '{' && endOfValue(line, 0) === null) throw unreadable(CUT_OFF);
     yield { row, value, fault: value === undefined ? notValidJson(line) : undefined };
   }
 }

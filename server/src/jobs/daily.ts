@@ -22,7 +22,7 @@ async function importFeed(
   try {
     const bytes = await readFeed(feed);
     // That is what a failed export leaves behind. A feed with no nights says `[]`.
-    if (!bytes.length) throw new OperatorError('The feed is empty.');
+    if (!bytes.some((byte) => byte > 32)) throw new OperatorError('The feed is empty.');
     const { rejected } = await storeImport(services, await parseImport(bytes, clock.today()));
     if (rejected.length) log.warn({ rejected: rejected.slice(0, 100) }, 'feed rows were rejected');
     await clinic.set({ feed_read_for: day, feed_failed_at: null }).execute();

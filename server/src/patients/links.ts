@@ -47,7 +47,9 @@ async function linkDevice(tx: Db, patientId: string, links: Links, today: Calend
       .execute();
     return true;
   }
-  if (current)
+  const mistaken = links.wasMistake ? current : undefined;
+  if (mistaken) await tx.deleteFrom('device_links').where('id', '=', mistaken.id).execute();
+  else if (current)
     await tx.updateTable('device_links').set({ returned_on: today }).where('id', '=', current.id).execute();
   if (serial === null) return current !== undefined;
 
@@ -62,7 +64,7 @@ async function linkDevice(tx: Db, patientId: string, links: Links, today: Calend
     .values({
       patient_id: patientId,
       serial,
-      first_night: deviceSince ?? (earlier ? today : null),
+      first_night: deviceSince ?? mistaken?.first_night ?? (earlier ? today : null),
       linked_on: today,
     })
     .execute();

@@ -1,5 +1,5 @@
 import { holderOf, type CalendarDate } from '@ventmon/core';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { evaluateDays, type Run } from '../alerts/evaluate.ts';
 import { array, given } from '../db/sql.ts';
 import type { Db } from '../db/tables.ts';
@@ -13,6 +13,18 @@ interface Move {
   date: CalendarDate;
   from: string | null;
   to: string | null;
+}
+
+/**
+ * Marks the records that share a patient and date. Only the longer of two was judged, so these
+ * are judged again when one moves. Every other night keeps exactly the alerts it has.
+ */
+async function markContested(tx: Db, patientIds: RawBuilder<unknown>): Promise<void> {
+  await sql`update nights set contested = true
+    where patient_id = any(${patientIds}) and exists (
+      select from nights other
+      where other.patient_id = nights.patient_id and other.date = nights.date and other.serial <> nights.serial
+    )`.execute(tx);
 }
 
 /** Returns the patients who were given an open alert. */
@@ -46,12 +58,10 @@ async function moveWithAlerts(tx: Db, moves: Move[]): Promise<string[]> {
  * back when one does.
  */
 export async function reassignNights(tx: Db, run: Run, patientId: string): Promise<void> {
-  const links = await tx
-    .selectFrom('device_links')
-    .select('serial')
-    .where('patient_id', '=', patientId)
-    .execute();
-  const serials = links.map((link) => link.serial);
+  const owned = await sql<{ serial: string }>`
+    select serial from device_links where patient_id = ${patientId}
+    union select serial from nights where patient_id = ${patientId}`.execute(tx);
+  const serials = owned.rows.map((row) => row.serial);
   const { spans, thresholds } = await lockHoldings(tx, serials);
   const nights = await sql<Omit<Move, 'to'>>`
     select serial, date, patient_id as "from" from nights where serial = any(${array('text', serials)})`.execute(
@@ -62,15 +72,17 @@ export async function reassignNights(tx: Db, run: Run, patientId: string): Promi
     .filter(({ from, to }) => from !== to);
   if (!moves.length) return;
 
+  const patientIds = array('uuid', [patientId, ...thresholds.keys()]);
+  await markContested(tx, patientIds);
   const alerted = await moveWithAlerts(tx, moves);
-  const patientIds = array('uuid', [...thresholds.keys()]);
+  await markContested(tx, patientIds);
   await sql`update patients set last_sync_at = (select max(received_at) from nights where patient_id = patients.id)
     where id = any(${patientIds})`.execute(tx);
 
   const touched = new Set(moves.flatMap(({ from, to, date }) => [`${from}${date}`, `${to}${date}`]));
   const held = await sql<HeldNight>`
     select patient_id as "patientId", serial, date, ${READING_COLUMNS} from days
-    where patient_id = any(${patientIds})`.execute(tx);
+    where contested and patient_id = any(${patientIds})`.execute(tx);
   const days = held.rows.filter((day) => touched.has(day.patientId + day.date));
   const raised = await evaluateDays(tx, run, { first: [], revised: days }, thresholds);
   await queuePushes(tx, run, [...alerted, ...raised]);

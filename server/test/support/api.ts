@@ -124,8 +124,13 @@ export function connect(url, dataDir) {
       });
       const { id } = created.patient;
       const clinicianIds = clinicians.map((one) => one.id);
-      const link = (deviceSerial, deviceSince) =>
-        api.admin.call('PUT', `/admin/patients/${id}/links`, { clinicianIds, deviceSerial, deviceSince });
+      const link = (deviceSerial, deviceSince, wasMistake) =>
+        api.admin.call('PUT', `/admin/patients/${id}/links`, {
+          clinicianIds,
+          deviceSerial,
+          deviceSince,
+          wasMistake,
+        });
       const { status, body } = await link(serial, since);
       if (status !== 200) throw new Error(body.message);
       return {

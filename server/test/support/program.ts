@@ -18,7 +18,7 @@ function launch(args, env, [command, ...first] = VENTMON) {
     child[name].setEncoding('utf8').on('data', (text) => (output[name] += text));
   const ended = once(child, 'close').then(([code]) => ({ code, ...output }));
   const stop = (signal = 'SIGTERM') => (child.kill(signal), ended);
-  later(() => stop('SIGKILL'));
+  later(stop);
   return { child, output, ended, stop };
 }
 

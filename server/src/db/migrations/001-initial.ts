@@ -53,6 +53,7 @@ export const statements: string[] = [
   `create index device_links_by_serial on device_links (serial)`,
   `create index device_links_by_patient on device_links (patient_id)`,
   // A link ends the night before its return or, in a swap, on the first night of the next device.
+  // One that a later link of its patient covers from the start counts for nothing.
   `create view device_spans as
     select link.id, link.patient_id, link.serial, link.first_night,
       case when next.first_night <= link.returned_on then next.first_night
@@ -60,7 +61,8 @@ export const statements: string[] = [
     from device_links link, lateral (
       select min(first_night) as first_night from device_links later
       where later.patient_id = link.patient_id and later.id > link.id
-    ) next`,
+    ) next
+    where (next.first_night <= link.first_night) is not true`,
 
   // A night or alert with no patient is set aside: a corrected link left it without a holder.
   `create table nights (
@@ -76,6 +78,7 @@ export const statements: string[] = [
     date date not null,
     usage_minutes integer not null check (usage_minutes between 0 and 1500),
     serial text collate "C" not null,
+    contested boolean not null default false,
     primary key (serial, date)
   )`,
   `create index nights_by_patient on nights (patient_id, date)`,
@@ -141,6 +144,7 @@ export const statements: string[] = [
   `create table clinic (
     single boolean primary key default true check (single),
     last_import_at timestamptz,
+    last_import_rejected integer not null default 0,
     feed_read_for date,
     feed_failed_at timestamptz,
     daily_lease_until timestamptz
