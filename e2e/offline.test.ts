@@ -59,6 +59,9 @@ test('the copy outlasts restarts while the server is away, and is erased at sign
     await app.see(OFFLINE);
     await app.page.waitForTimeout(700);
   }
+  await app.page.clock.setSystemTime(Date.now() + 7 * 86_400_000);
+  await app.page.reload();
+  await app.see(/^This night was 8 days ago/);
   await app.tab('Profile');
   await app.press('Sign out');
   await app.see('Forgot password?');

@@ -88,8 +88,12 @@ export async function tour(demo, { language, textScale, ...options }, visit) {
   await stop('edit-account', t.common.save);
   await back();
   await app.press(t.links.title);
-  await stop('links', /^Alex/);
+  await app.type(t.links.serial, 'DEMO-30001');
+  await app.type(t.links.since, '20250301');
+  await app.press(t.common.save);
+  await stop('links', t.validation.choice);
   await back();
+  await app.press(t.common.discard);
   await back();
 
   await app.context.setOffline(true);

@@ -7,10 +7,8 @@ import { LANGUAGE_OPTIONS } from '../utils/i18n';
 import { date, email, maskDate, required } from '../utils/validation';
 import { Choice } from './Choice';
 import { useEditor } from './Editor';
-import { EMAIL_INPUT, Field } from './Field';
+import { EMAIL_INPUT, Field, Labelled } from './Field';
 import { Form } from './Form';
-import { Column } from './Layout';
-import { Text } from './Text';
 import { SwitchRow } from './Toggle';
 
 interface Props {
@@ -87,17 +85,14 @@ export function AccountForm({ account, save }: Props): ReactElement {
           onChange={(value) => form.set('isAdmin', value)}
         />
       )}
-      <Column gap="xs">
-        <Text variant="row" bold>
-          {t('fields.language')}
-        </Text>
+      <Labelled label={t('fields.language')}>
         <Choice
           label={t('fields.language')}
           value={language}
           onChange={(value) => form.set('language', value)}
           options={LANGUAGE_OPTIONS}
         />
-      </Column>
+      </Labelled>
       {guard}
     </Form>
   );

@@ -56,7 +56,9 @@ export function Button({
   return (
     <Touchable
       role="button"
-      aria-label={spokenLabel}
+      // The gesture handler's Pressable does not translate `aria-` properties for phones.
+      accessibilityLabel={spokenLabel}
+      accessibilityState={{ busy: isBusy }}
       aria-busy={isBusy}
       onPress={press}
       style={({ pressed }) => [

@@ -1,4 +1,4 @@
-import { useId, useState, type ReactElement, type ReactNode } from 'react';
+import { useId, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
@@ -17,19 +17,39 @@ export interface FieldProps extends TextInputProps {
 
 export const EMAIL_INPUT = { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false } as const;
 
-export function Field({ label, hint, error, accessory, ...input }: FieldProps): ReactElement {
-  const { colors, font } = useTheme();
-  const id = useId();
+/** A control's label and hint above it, and its error below. */
+export function Labelled({
+  id,
+  label,
+  hint,
+  error,
+  children,
+}: PropsWithChildren<Pick<FieldProps, 'id' | 'label' | 'hint' | 'error'>>): ReactElement {
   return (
     <Column gap="xs">
       <Text variant="row" bold>
         {label}
       </Text>
       {hint && (
-        <Text id={`${id}hint`} variant="caption" color="muted">
+        <Text id={id && `${id}hint`} variant="caption" color="muted">
           {hint}
         </Text>
       )}
+      {children}
+      {error && (
+        <Text id={id && `${id}error`} role="alert" variant="row" bold color="error">
+          {error}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function Field({ label, hint, error, accessory, ...input }: FieldProps): ReactElement {
+  const { colors, font } = useTheme();
+  const id = useId();
+  return (
+    <Labelled id={id} label={label} hint={hint} error={error}>
       <View style={{ justifyContent: 'center' }}>
         <TextInput
           aria-label={label}
@@ -53,12 +73,7 @@ export function Field({ label, hint, error, accessory, ...input }: FieldProps): 
         />
         <View style={{ position: 'absolute', right: 2 }}>{accessory}</View>
       </View>
-      {error && (
-        <Text id={`${id}error`} role="alert" variant="row" bold color="error">
-          {error}
-        </Text>
-      )}
-    </Column>
+    </Labelled>
   );
 }
 

@@ -7,13 +7,13 @@ import { Text } from './Text';
 
 /** Says how fresh the alerts are, so that an empty list cannot pass for "all clear". */
 export function ImportNotice({
-  status: { lastImportAt, overdue, feedFailing },
+  status: { lastImportAt, overdue, feedFailing, rejectedRows },
 }: {
   status: ImportStatus;
 }): ReactElement {
   const { t } = useTranslation();
   const last = lastImportAt && t('alerts.lastImport', { time: formatInstant(lastImportAt) });
-  if (!overdue && !feedFailing) {
+  if (!overdue && !feedFailing && !rejectedRows) {
     return (
       <Text variant="caption" color="muted">
         {last}
@@ -22,6 +22,7 @@ export function ImportNotice({
   }
   const sentences = [
     feedFailing && t('alerts.feedFailing'),
+    rejectedRows > 0 && t('alerts.rejectedRows', { count: rejectedRows }),
     last ? `${last}. ${t('alerts.overdue')}` : t('alerts.neverImported'),
   ];
   return <Notice tone="warning" text={sentences.filter(Boolean).join(' ')} />;

@@ -1,7 +1,7 @@
 import { daysBetween, type Summary } from '@ventmon/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatInstant } from '../utils/format';
+import { formatInstant, wholeDaysSince } from '../utils/format';
 import { Empty } from './Loaded';
 import { NightSummary } from './NightSummary';
 import { Notice } from './StatusTag';
@@ -12,11 +12,17 @@ export function NoNightsYet(): ReactElement {
   return <Empty icon="moon" title={t('night.empty')} hint={t('night.emptyHint')} />;
 }
 
-export function LatestNight({ summary: { latest, today, patient } }: { summary: Summary }): ReactElement {
+interface Props {
+  summary: Summary;
+  /** An offline copy knows only the date on which it was fetched. */
+  fetchedAt: number;
+}
+
+export function LatestNight({ summary: { latest, today, patient }, fetchedAt }: Props): ReactElement {
   const { t } = useTranslation();
   if (!latest) return <NoNightsYet />;
   // Until the day's import has run, the latest night is normally two days old.
-  const age = daysBetween(latest.date, today);
+  const age = daysBetween(latest.date, today) + wholeDaysSince(fetchedAt);
   return (
     <>
       <NightSummary

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useIsOnline } from '../contexts/QueryContext';
@@ -41,14 +41,13 @@ interface Props<Data> {
     data: Data | undefined;
     error: unknown;
     dataUpdatedAt: number;
-    isFetchedAfterMount: boolean;
     refetch(): Promise<unknown>;
   };
   /** Shown in place of the children for a list with no items. */
   empty?: EmptyProps;
   /** For a second query on a screen whose first already says that it is offline. */
   quiet?: boolean;
-  /** For a form, which would save a stale copy over newer values: waits for a fetch first. */
+  /** For a form, which would save a stale copy over newer values: waits for a successful fetch. */
   fresh?: boolean;
   children?: (data: Data) => ReactNode;
 }
@@ -57,8 +56,9 @@ interface Props<Data> {
 export function Loaded<Data>({ query, empty, quiet, fresh, children }: Props<Data>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const [openedAt] = useState(Date.now);
   const { error, dataUpdatedAt, refetch } = query;
-  const data = fresh && !query.isFetchedAfterMount ? undefined : query.data;
+  const data = fresh && dataUpdatedAt < openedAt ? undefined : query.data;
   const isOffline = !useIsOnline() || (Boolean(error) && kindOf(error) === 'network');
 
   if (error && kindOf(error) === 'forbidden')

@@ -33,7 +33,8 @@ function sentenceFor(t: TFunction, { night, thresholds }: Props): string {
   if (night.usageMinutes === 0) return t('night.unused');
   const findings = breachedRules(night, thresholds).map((rule) => t(`night.findings.${rule}`));
   const last = findings.pop();
-  if (!last) return t('night.allWell');
+  if (!last)
+    return t(night.leak95Lpm === null || night.ahi === null ? 'night.partlyMeasured' : 'night.allWell');
   const sentence = findings.length ? `${findings.join(', ')} ${t('night.and')} ${last}` : last;
   return `${sentence.charAt(0).toUpperCase()}${sentence.slice(1)}.`;
 }

@@ -40,7 +40,11 @@ export function ReadingCard({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const color = STANDING_COLOR[standing];
-  const status = describeStanding(parameter, standing);
+  // A median leak can come without the peak that it is judged by.
+  const status =
+    standing === 'neutral' && figure !== ABSENT
+      ? t('night.peakNotMeasured')
+      : describeStanding(parameter, standing);
   const spoken = [title, figure !== ABSENT && withUnit(parameter, figure), exactly, status, ...notes]
     .filter(Boolean)
     .join('. ');

@@ -40,7 +40,7 @@ export function SwitchRow({ value, onChange, ...text }: Props): ReactElement {
       <Label {...text} />
       <View style={{ minHeight: touchTarget, justifyContent: 'center' }}>
         <Switch
-          aria-label={text.label}
+          accessibilityLabel={text.label}
           value={value}
           onValueChange={onChange}
           thumbColor={colors.onNight}

@@ -3,8 +3,9 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { string } from 'yup';
+import { Choice } from '../components/Choice';
 import { useEditor } from '../components/Editor';
-import { Field } from '../components/Field';
+import { Field, Labelled } from '../components/Field';
 import { Form } from '../components/Form';
 import { Card } from '../components/Layout';
 import { Loaded } from '../components/Loaded';
@@ -16,7 +17,9 @@ import { CheckRow } from '../components/Toggle';
 import { useToasts } from '../contexts/ToastContext';
 import { useAccount, useAccounts, useSaveLinks } from '../stores/accounts';
 import { formatDate } from '../utils/format';
-import { maskDate, optionalDate } from '../utils/validation';
+import { maskDate, optionalDate, requiredChoice } from '../utils/validation';
+
+const REASONS = ['returned', 'mistake'] as const;
 
 type Clinician = Patient['clinicians'][number] & { email?: string };
 
@@ -57,25 +60,34 @@ function LinksForm({ patient }: { patient: Patient }): ReactElement {
   const { t } = useTranslation();
   const toasts = useToasts();
   const save = useSaveLinks(patient.id);
+  const isRemoval = (typed = ''): boolean =>
+    patient.deviceSerial !== null && normalizeSerial(typed) !== patient.deviceSerial;
   const { form, guard } = useEditor({
     // The first night starts empty, so that the old ventilator's date is never applied to a new one.
     initialValues: {
       clinicians: patient.clinicians as Clinician[],
       deviceSerial: patient.deviceSerial ?? '',
       deviceSince: '',
+      reason: '',
     },
-    rules: { deviceSerial: string(), deviceSince: optionalDate },
-    async submit({ clinicians, deviceSerial, deviceSince }) {
+    rules: {
+      deviceSerial: string(),
+      deviceSince: optionalDate,
+      reason: string().when('deviceSerial', { is: isRemoval, then: () => requiredChoice }),
+    },
+    async submit({ clinicians, deviceSerial, deviceSince, reason }) {
       await save({
         clinicianIds: clinicians.map(({ id }) => id),
         deviceSerial: normalizeSerial(deviceSerial) || null,
         deviceSince: deviceSince || undefined,
+        wasMistake: reason === 'mistake',
       });
       toasts.confirm(t('admin.saved'));
       return goBack;
     },
   });
-  const { clinicians, deviceSince } = form.values;
+  const { clinicians, deviceSince, reason } = form.values;
+  const question = t('links.reason', { serial: patient.deviceSerial });
   const serial = normalizeSerial(form.values.deviceSerial);
 
   return (
@@ -90,6 +102,17 @@ function LinksForm({ patient }: { patient: Patient }): ReactElement {
         autoComplete="off"
         maxLength={MAX_LENGTH.serial}
       />
+      {/* It has no default: a typo taken for a swap would leave someone else's nights with this patient. */}
+      {isRemoval(serial) && (
+        <Labelled label={question} hint={t('links.reasonHint')} error={form.field('reason').error}>
+          <Choice
+            label={question}
+            value={reason}
+            onChange={(value) => form.set('reason', value)}
+            options={REASONS.map((value) => ({ value, label: t(`links.reasons.${value}`) }))}
+          />
+        </Labelled>
+      )}
       <Field
         {...form.field('deviceSince', maskDate)}
         label={t('links.since')}

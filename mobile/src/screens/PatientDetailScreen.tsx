@@ -54,7 +54,7 @@ export function PatientDetailScreen(): ReactElement {
               onChange={setSection}
               options={SECTIONS.map((value) => ({ value, label: t(`patients.sections.${value}`) }))}
             />
-            {section === 'summary' && <LatestNight summary={summary} />}
+            {section === 'summary' && <LatestNight summary={summary} fetchedAt={query.dataUpdatedAt} />}
             {section === 'trends' && (
               <TrendPanel
                 summary={summary}

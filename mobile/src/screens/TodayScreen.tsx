@@ -11,7 +11,9 @@ export function TodayScreen(): ReactElement {
   const query = useSummary('me');
   return (
     <Screen kind="tab" title={t('tabs.today')}>
-      <Loaded query={query}>{(summary) => <LatestNight summary={summary} />}</Loaded>
+      <Loaded query={query}>
+        {(summary) => <LatestNight summary={summary} fetchedAt={query.dataUpdatedAt} />}
+      </Loaded>
       <Text variant="row" color="muted">
         {t('night.notAnAlarm')}
       </Text>

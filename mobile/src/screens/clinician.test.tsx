@@ -55,9 +55,55 @@ test('thresholds show range errors at the field, and save decimals as typed', as
   });
 });
 
+test('a form never starts from a stale copy', async () => {
+  const clinician = await addClinician();
+  const { id } = await addPatient({ clinician });
+  await launchAs(clinician, `/patient/${id}`);
+  await see('Thresholds');
+  await asAdmin('put', `/patients/${id}/thresholds`, {
+    minUsageHours: 7,
+    maxLeakLpm: 24,
+    maxAhi: 5,
+    missingDaysAlert: 3,
+  });
+  goOffline();
+  await press('Thresholds');
+  await see('This could not be loaded');
+  network.intercept = undefined;
+  await press('Retry');
+  expect(await screen.findByLabelText('Minimum usage (hours)')).toHaveDisplayValue('7');
+});
+
+test('Alerts says when the last import rejected records', async () => {
+  const status = {
+    lastImportAt: new Date().toISOString(),
+    overdue: false,
+    rejectedRows: 2,
+    feedFailing: false,
+  };
+  // Other tests import at any moment, so this one reply is set here.
+  network.intercept = (config) =>
+    config.url === '/import/status' ? Promise.resolve({ status: 200, data: status, config }) : undefined;
+  await launchAs(await addClinician());
+  expect(await see(/^2 records could not be imported.*Alerts may be missing/)).toBeOnTheScreen();
+});
+
+test('changing a serial asks whether the old one was a mistake', async () => {
+  const patient = await addPatient({ nights: { 1: {} } });
+  await launchAs(await addClinician({ isAdmin: true }), `/account/${patient.user.id}`);
+  await press('Care team and ventilator');
+  await type('Ventilator serial', `${patient.serial}-B`);
+  await press('Save');
+  await see('Choose one.');
+  await press('Entered by mistake', 'radio');
+  await press('Save');
+  await see('Changes saved.');
+  expect((await asAdmin('get', `/patients/${patient.id}/days`)).items).toEqual([]);
+});
+
 test('an administrator enrols a patient, and is told when the ventilator is taken', async () => {
   const [admin, holder] = [await addClinician({ isAdmin: true }), await addPatient()];
-  await launchAs(admin, '/admin');
+  await launchAs(admin, '/administration');
   await press('New account');
   await type('Full name', 'Enrolled Synthetic');
   await type('E-mail', `new.${holder.user.email}`);

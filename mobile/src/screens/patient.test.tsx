@@ -22,6 +22,12 @@ test('signing in opens Today, where a screen reader speaks each card as one phra
   expect(screen.getAllByRole('tab')).toHaveLength(3);
 });
 
+test('a median leak with no peak is not called within its limit', async () => {
+  await launchAs(await addPatient({ nights: { 1: { leakMedian: 60, leak95: null } } }));
+  await see('Usage met the goal. Some figures were not measured.');
+  expect(await see('Peak not measured')).toBeOnTheScreen();
+});
+
 test('Trends tells missing, unused and short nights apart, and only some measures have a line', async () => {
   await launchAs(
     await addPatient({ nights: { 1: { ahi: 4 }, 2: { usageMin: 0 }, 3: { usageMin: 100, ahi: -1 } } }),

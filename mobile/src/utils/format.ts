@@ -61,6 +61,9 @@ export function formatInstant(instant: string | number): string {
   return formatter('instant', (tag) => new Intl.DateTimeFormat(tag, options)).format(new Date(instant));
 }
 
+export const wholeDaysSince = (instant: number): number =>
+  Math.max(0, Math.floor((Date.now() - instant) / 86_400_000));
+
 export function formatDuration(minutes: number): string {
   return i18n.t('units.duration', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
 }

@@ -34,6 +34,7 @@ export const requiredNote = rule(
   () => i18n.t('validation.note'),
   (text) => text.trim() !== '',
 );
+export const requiredChoice = rule(() => i18n.t('validation.choice'), Boolean);
 export const email = rule(
   () => i18n.t('validation.email'),
   (text) => isEmail(text.trim()),

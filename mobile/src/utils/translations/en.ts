@@ -46,6 +46,7 @@ export const en = {
   roles: { patient: 'Patient', clinician: 'Clinician', administrator: 'Administrator' },
   validation: {
     required: 'Fill this in.',
+    choice: 'Choose one.',
     note: 'Write a note to resolve this alert.',
     email: 'Enter an address such as name@example.org.',
     date: 'Enter a real date as year, month, day.',
@@ -121,6 +122,8 @@ export const en = {
     detail: 'Day detail',
     notRecent: 'This night was {{count}} days ago. No newer data has arrived.',
     allWell: 'Everything measured was within the targets.',
+    partlyMeasured: 'Usage met the goal. Some figures were not measured.',
+    peakNotMeasured: 'Peak not measured',
     unused: 'The ventilator was not used.',
     and: 'and',
     findings: {
@@ -186,6 +189,8 @@ export const en = {
     lastImport: 'Last import: {{time}}',
     neverImported: 'No import has run yet, so there can be no alerts from nights.',
     overdue: 'Alerts may be missing.',
+    rejectedRows_one: '{{count}} record could not be imported.',
+    rejectedRows_other: '{{count}} records could not be imported.',
     feedFailing: 'The ventilator feed could not be read.',
     acknowledge: 'Acknowledge',
     resolve: 'Resolve',
@@ -279,6 +284,10 @@ export const en = {
     sinceHint:
       'Year, month, day. Left empty it is today, or has no limit if neither patient nor ventilator was linked before.',
     sinceUnchangedHint: 'Year, month, day. Left empty it stays as it is.',
+    reason: 'Why is {{serial}} being removed?',
+    reasons: { returned: 'Swapped or returned', mistake: 'Entered by mistake' },
+    reasonHint:
+      'After a swap or return, the patient keeps its earlier nights. After a mistake, none of its nights stay with them.',
     backdating:
       'All of this ventilator’s nights from {{date}} on will belong to this patient, with their alerts.',
     heldSince: '{{serial}}, since {{date}}',

@@ -48,6 +48,7 @@ export const es: typeof en = {
   roles: { patient: 'Paciente', clinician: 'Profesional', administrator: 'Administrador' },
   validation: {
     required: 'Rellene este campo.',
+    choice: 'Elija una opción.',
     note: 'Escriba una nota para resolver esta alerta.',
     email: 'Escriba una dirección como nombre@example.org.',
     date: 'Escriba una fecha real con año, mes y día.',
@@ -123,6 +124,8 @@ export const es: typeof en = {
     detail: 'Detalle del día',
     notRecent: 'Esta noche fue hace {{count}} días. No han llegado datos más recientes.',
     allWell: 'Todo lo medido estuvo dentro de los objetivos.',
+    partlyMeasured: 'El uso cumplió el objetivo. Algunos valores no se midieron.',
+    peakNotMeasured: 'Pico sin medir',
     unused: 'No se usó el ventilador.',
     and: 'y',
     findings: {
@@ -192,6 +195,8 @@ export const es: typeof en = {
     lastImport: 'Última importación: {{time}}',
     neverImported: 'Aún no ha habido ninguna importación, así que no puede haber alertas de noches.',
     overdue: 'Pueden faltar alertas.',
+    rejectedRows_one: 'No se pudo importar {{count}} registro.',
+    rejectedRows_other: 'No se pudieron importar {{count}} registros.',
     feedFailing: 'No se pudo leer la fuente de datos de los ventiladores.',
     acknowledge: 'Marcar vista',
     resolve: 'Resolver',
@@ -288,6 +293,10 @@ export const es: typeof en = {
     sinceHint:
       'Año, mes y día. Si lo deja vacío es hoy, o no tiene límite si ni el paciente ni el ventilador se habían asignado antes.',
     sinceUnchangedHint: 'Año, mes y día. Si lo deja vacío, no cambia.',
+    reason: '¿Por qué se retira {{serial}}?',
+    reasons: { returned: 'Cambio o devolución', mistake: 'Se anotó por error' },
+    reasonHint:
+      'Tras un cambio o devolución, el paciente conserva sus noches anteriores. Tras un error, no conserva ninguna.',
     backdating:
       'Todas las noches de este ventilador desde el {{date}} pasarán a este paciente, con sus alertas.',
     heldSince: '{{serial}}, desde el {{date}}',
