@@ -13,7 +13,9 @@ const env = {
   EXPO_PUBLIC_SERVER_URL: 'https://clinic.example',
   EXPO_PUBLIC_ONESIGNAL_APP_ID: 'test-app',
 };
-const expo = (cwd, ...args) => execFileSync('expo', args, { cwd, env, stdio: 'pipe' });
+// A cache of its own, so that these settings can never end up in a real build.
+const expo = (cwd, ...args) =>
+  execFileSync('expo', args, { cwd, env: { ...env, TMPDIR: tempDir() }, stdio: 'pipe' });
 
 test.each(['ios', 'android'])('expo export bundles the app for %s', (platform) => {
   const output = tempDir();
