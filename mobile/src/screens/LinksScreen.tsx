@@ -106,6 +106,7 @@ function LinksForm({ patient }: { patient: Patient }): ReactElement {
       {isRemoval(serial) && (
         <Labelled label={question} hint={t('links.reasonHint')} error={form.field('reason').error}>
           <Choice
+            chips
             label={question}
             value={reason}
             onChange={(value) => form.set('reason', value)}

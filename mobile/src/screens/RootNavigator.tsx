@@ -1,5 +1,5 @@
-import { AtkinsonHyperlegibleNext_400Regular } from '@expo-google-fonts/atkinson-hyperlegible-next/400Regular';
-import { AtkinsonHyperlegibleNext_700Bold } from '@expo-google-fonts/atkinson-hyperlegible-next/700Bold';
+import { PublicSans_400Regular } from '@expo-google-fonts/public-sans/400Regular';
+import { PublicSans_700Bold } from '@expo-google-fonts/public-sans/700Bold';
 import Feather from '@expo/vector-icons/Feather';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
@@ -13,8 +13,8 @@ import { ToastProvider } from '../contexts/ToastContext';
 import { fonts } from '../utils/theme';
 
 const FONTS = {
-  [fonts.regular]: AtkinsonHyperlegibleNext_400Regular,
-  [fonts.bold]: AtkinsonHyperlegibleNext_700Bold,
+  [fonts.regular]: PublicSans_400Regular,
+  [fonts.bold]: PublicSans_700Bold,
   ...Feather.font,
 };
 

@@ -47,7 +47,7 @@ const dark: Colors = {
 
 export const palettes = { light, dark };
 
-export const fonts = { regular: 'Atkinson-Regular', bold: 'Atkinson-Bold' };
+export const fonts = { regular: 'PublicSans-Regular', bold: 'PublicSans-Bold' };
 
 export const typeScale = {
   reading: { size: 40, line: 48, bold: true },

@@ -48,7 +48,7 @@ export const en = {
     required: 'Fill this in.',
     choice: 'Choose one.',
     note: 'Write a note to resolve this alert.',
-    email: 'Enter an address such as name@example.org.',
+    email: 'Enter a full e-mail address.',
     date: 'Enter a real date as year, month, day.',
     password: 'Use {{min}} to {{max}} characters.',
     range: 'Enter a number from {{min}} to {{max}}.',

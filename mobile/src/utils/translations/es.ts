@@ -50,7 +50,7 @@ export const es: typeof en = {
     required: 'Rellene este campo.',
     choice: 'Elija una opción.',
     note: 'Escriba una nota para resolver esta alerta.',
-    email: 'Escriba una dirección como nombre@example.org.',
+    email: 'Escriba una dirección de correo completa.',
     date: 'Escriba una fecha real con año, mes y día.',
     password: 'Use entre {{min}} y {{max}} caracteres.',
     range: 'Escriba un número entre {{min}} y {{max}}.',
