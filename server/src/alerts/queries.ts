@@ -35,9 +35,8 @@ async function findAlerts(db: Db, actor: Actor, conditions: RawBuilder<unknown>[
       ${actor.role === 'patient' ? sql`null` : sql`note`} as note,
       (select full_name from patients join users on users.id = user_id where patients.id = patient_id) as "patientName",
       (select full_name from users where users.id = handled_by) as "handledByName"
-    from (select * from (${sql.join(branches, sql` union all `)}) alerts ${NEWEST_FIRST}) alerts ${NEWEST_FIRST}`.execute(
-    db,
-  );
+    from (select * from (${sql.join(branches, sql` union all `)}) alerts ${NEWEST_FIRST}) alerts ${NEWEST_FIRST}
+  `.execute(db);
   return rows;
 }
 

@@ -118,9 +118,8 @@ export async function endSessions(db: Db, userId: string): Promise<void> {
 }
 
 export async function deleteExpiredSessions(db: Db, clock: Clock): Promise<void> {
-  await sql`delete from sessions using users where users.id = sessions.user_id and ${expired(clock)}`.execute(
-    db,
-  );
+  await sql`delete from sessions using users where users.id = sessions.user_id and ${expired(clock)}
+  `.execute(db);
 }
 
 /** Read on every request, so that sign-out, deactivation and a lost role hold at once. */

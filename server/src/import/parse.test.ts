@@ -103,6 +103,7 @@ describe('names the cause for', () => {
     ['a mistake inside an array', JSON.stringify(records, null, 1).replace('null', 'None'), 'line 13'],
     ['text after an array', `${JSON.stringify(records)}\n${JSON.stringify(records)}`, 'line 2'],
     ['a huge record', JSON.stringify({ records: Array(20_000).fill(records[0]) }), 'longer than 1 MB'],
+    ['an open record and a million blank lines', `{${'\n'.repeat(1_000_000)}`, 'cut off'],
     ['too many rows', `[${'0,'.repeat(1_500_000)}0]`, '1,500,000'],
   ])('%s', async (_, input, cause) => {
     await expect(parse(input)).rejects.toThrow(cause);

@@ -98,7 +98,7 @@ export function splitRows(text: string): Iterable<Row> {
 
   // It is JSON Lines if one of the first lines is a whole record: a broken line costs only itself.
   const isRecord = (line: string): boolean => line.trimStart()[0] === '{' && parse(line) !== undefined;
-  const opensIndentedRecord = /^\{\s*\n\s*"/.test(head);
+  const opensIndentedRecord = /^\{[ \t\r]*\n\s*"/.test(head);
   if (!opensIndentedRecord && head.split('\n', 100).some(isRecord)) return lines(text);
   if (head[0] === '{' && head[1] !== '\0') return values(text, start);
   throw unreadable(`${describeOtherFormat(head)} ${FORMATS}`);

@@ -33,9 +33,8 @@ async function moveWithAlerts(tx: Db, moves: Move[]): Promise<string[]> {
   await sql`update nights set patient_id = given.to from ${moved}
     where nights.serial = given.serial and nights.date = given.date`.execute(tx);
   await sql`update alerts set patient_id = null from ${moved}
-    where alerts.patient_id = given.from and alerts.date = given.date and alerts.serial = given.serial`.execute(
-    tx,
-  );
+    where alerts.patient_id = given.from and alerts.date = given.date and alerts.serial = given.serial
+  `.execute(tx);
 
   // An alert stays aside where its new holder already has one for that rule and date.
   const { rows } = await sql<{ patient_id: string; status: string }>`
@@ -64,9 +63,8 @@ export async function reassignNights(tx: Db, run: Run, patientId: string): Promi
   const serials = owned.rows.map((row) => row.serial);
   const { spans, thresholds } = await lockHoldings(tx, serials);
   const nights = await sql<Omit<Move, 'to'>>`
-    select serial, date, patient_id as "from" from nights where serial = any(${array('text', serials)})`.execute(
-    tx,
-  );
+    select serial, date, patient_id as "from" from nights where serial = any(${array('text', serials)})
+  `.execute(tx);
   const moves = nights.rows
     .map((night) => ({ ...night, to: holderOf(spans.get(night.serial) ?? [], night.date) }))
     .filter(({ from, to }) => from !== to);
