@@ -64,7 +64,7 @@ function buildWeb(): Promise<void> {
     'package-lock.json',
     'scripts/setup.ts',
     'core/src/**',
-    'mobile/{app,src,assets,public}/**',
+    'mobile/{app,src,assets}/**',
     'mobile/*.{ts,json}',
   ];
   return unlessDone('dist/web.stamp', inputs, () => {

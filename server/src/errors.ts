@@ -23,5 +23,8 @@ export const forbidden = (): ApiError => new ApiError(403, 'forbidden', 'You do 
 export const invalid = (field: string, message: string, code = 'invalid'): ApiError =>
   new ApiError(422, code, `${field}: ${message}`, { [field]: message });
 
+export const futureDate = (field: string): ApiError =>
+  invalid(field, 'Must not be later than today', 'future_date');
+
 export const conflict = (code: string, message: string, field?: string): ApiError =>
   new ApiError(409, code, message, field ? { [field]: message } : undefined);

@@ -10,12 +10,7 @@ import { sql } from 'kysely';
 import { array, given } from '../db/sql.ts';
 import type { Db } from '../db/tables.ts';
 import type { HeldNight } from '../import/records.ts';
-
-/** One import, job run or change of link. Each clinician gets at most one push for it. */
-export interface Run {
-  id: string;
-  at: Date;
-}
+import type { Run } from '../run.ts';
 
 export interface ChangedDays {
   /** Days that had no record before, and so no alerts. */

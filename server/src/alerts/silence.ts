@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { silenceAlert, type CalendarDate, type Silence } from '@ventmon/core';
 import { sql } from 'kysely';
 import { given, lockClinic } from '../db/sql.ts';
 import { queuePushes, releasePushes } from '../push/outbox.ts';
+import { newRun } from '../run.ts';
 import type { Services } from '../services.ts';
 
 interface Row extends Omit<Silence, 'previous'> {
@@ -16,7 +16,7 @@ export async function raiseSilenceAlerts(
   { database: { db }, clock, log }: Services,
   day: CalendarDate,
 ): Promise<void> {
-  const run = { id: randomUUID(), at: clock.now() };
+  const run = newRun(clock);
   const raised = await db.transaction().execute(async (tx) => {
     await lockClinic(tx);
     const { rows } = await sql<Row>`

@@ -1,8 +1,10 @@
 import type { PasswordLink } from '@ventmon/core';
 import { DAY, HOUR } from '../clock.ts';
+import type { Db } from '../db/tables.ts';
 import { invalid } from '../errors.ts';
 import type { LinkPurpose } from '../mail.ts';
 import type { AppServices, Services } from '../services.ts';
+import { findActiveUser } from '../users/queries.ts';
 import { hashPassword, isGuessable } from './passwords.ts';
 import { endSessions } from './sessions.ts';
 import { hashToken, newToken } from './tokens.ts';
@@ -26,13 +28,12 @@ export async function createPasswordLink(
   return { setupToken, setupUrl: `${publicUrl()}/set-password#token=${setupToken}` };
 }
 
+export async function cancelPasswordLink(db: Db, userId: string): Promise<void> {
+  await db.deleteFrom('password_links').where('user_id', '=', userId).execute();
+}
+
 export async function mailResetLink(services: AppServices, email: string): Promise<void> {
-  const user = await services.database.db
-    .selectFrom('users')
-    .select(['id', 'email', 'language'])
-    .where('email', '=', email)
-    .where('active', '=', true)
-    .executeTakeFirst();
+  const user = await findActiveUser(services.database.db, email);
   if (!user) return;
   const { setupUrl } = await createPasswordLink(services, user.id, 'reset');
   await services.mail?.sendLink(user, 'reset', setupUrl);

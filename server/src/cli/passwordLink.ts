@@ -1,16 +1,14 @@
 import { createPasswordLink } from '../auth/passwordLinks.ts';
 import { OperatorError } from '../errors.ts';
 import { readSettings, urlOf } from '../settings.ts';
+import { findActiveUser } from '../users/queries.ts';
 import { withExistingData } from './open.ts';
 
 export function printPasswordLink(email: string): Promise<number> {
   const settings = readSettings(process.env);
   return withExistingData(settings, async (services) => {
-    const user = await services.database.db
-      .selectFrom('users')
-      .select('id')
-      .where((eb) => eb.and({ email: email.toLowerCase(), active: true }))
-      .executeTakeFirstOrThrow(() => new OperatorError('No active user has this e-mail address.'));
+    const user = await findActiveUser(services.database.db, email.toLowerCase());
+    if (!user) throw new OperatorError('No active user has this e-mail address.');
     const publicUrl = (): string => settings.publicUrl ?? urlOf(settings.host, settings.port);
     console.log((await createPasswordLink({ ...services, publicUrl }, user.id, 'reset')).setupUrl);
     return 0;

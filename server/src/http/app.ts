@@ -9,7 +9,7 @@ import { sendError, toApiError } from './failures.ts';
 import { serveWebApp } from './web.ts';
 
 export interface AppOptions {
-  certificate?: Certificate;
+  certificate: Certificate;
   trustProxy?: string;
   webRoot?: string;
 }
@@ -27,12 +27,12 @@ const CONTENT_POLICY = {
 
 export function buildApp(
   services: AppServices,
-  { certificate, trustProxy, webRoot }: AppOptions = {},
+  { certificate, trustProxy, webRoot }: AppOptions,
 ): FastifyInstance {
   const { log } = services;
   // Fastify's own logger stays off: it writes URLs, and those hold search text.
   const app = Fastify({
-    https: certificate ?? null,
+    https: certificate,
     trustProxy,
     bodyLimit: 64 * 1024,
     requestTimeout: 10 * MINUTE,

@@ -1,11 +1,12 @@
 import { holderOf, longestUse, MEASURES, type CalendarDate } from '@ventmon/core';
 import { sql, type RawBuilder } from 'kysely';
-import { evaluateDays, type ChangedDays, type Run } from '../alerts/evaluate.ts';
+import { evaluateDays, type ChangedDays } from '../alerts/evaluate.ts';
 import { array, given, lockClinic } from '../db/sql.ts';
 import type { Db } from '../db/tables.ts';
 import { READING_COLUMNS } from '../patients/days.ts';
 import { lockHoldings } from '../patients/holdings.ts';
 import { queuePushes } from '../push/outbox.ts';
+import type { Run } from '../run.ts';
 import type { HeldNight, Night } from './records.ts';
 
 export interface BatchResult {

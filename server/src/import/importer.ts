@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { setImmediate as breathe } from 'node:timers/promises';
 import type { ImportResult, ImportStatus } from '@ventmon/core';
 import { HOUR } from '../clock.ts';
 import { releasePushes } from '../push/outbox.ts';
+import { newRun } from '../run.ts';
 import type { Services } from '../services.ts';
 import { storeBatch } from './batch.ts';
 import type { ParsedImport } from './parse.ts';
@@ -37,7 +37,7 @@ export async function storeImport(
   onProgress?: (progress: Progress) => void,
 ): Promise<ImportResult> {
   const { db, batch } = database;
-  const run = { id: randomUUID(), at: clock.now() };
+  const run = newRun(clock);
   const counts = { stored: 0, unchanged: 0 };
   const unmatched = new Set<string>();
   const batches = cutIntoBatches(nights, batch.size);

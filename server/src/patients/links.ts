@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import type { CalendarDate, Links } from '@ventmon/core';
 import { recordId } from '../access.ts';
 import { lockClinic } from '../db/sql.ts';
 import type { Db } from '../db/tables.ts';
-import { forbidden, invalid } from '../errors.ts';
+import { forbidden, futureDate, invalid } from '../errors.ts';
 import { releasePushes } from '../push/outbox.ts';
+import { newRun } from '../run.ts';
 import type { Services } from '../services.ts';
 import { reassignNights } from './reassign.ts';
 import { indexPatient } from './search.ts';
@@ -78,7 +78,7 @@ export async function saveLinks(
 ): Promise<void> {
   const today = clock.today();
   if (links.deviceSince && links.deviceSince > today) {
-    throw invalid('deviceSince', 'Must not be later than today', 'future_date');
+    throw futureDate('deviceSince');
   }
   await db.transaction().execute(async (tx) => {
     await lockClinic(tx);
@@ -90,7 +90,7 @@ export async function saveLinks(
     await linkClinicians(tx, patient.id, links.clinicianIds);
     if (!(await linkDevice(tx, patient.id, links, today))) return;
 
-    const run = { id: randomUUID(), at: clock.now() };
+    const run = newRun(clock);
     await indexPatient(tx, patient.user_id);
     await reassignNights(tx, run, patient.id);
     await releasePushes(tx, run);

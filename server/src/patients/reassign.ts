@@ -1,10 +1,11 @@
 import { holderOf, type CalendarDate } from '@ventmon/core';
 import { sql, type RawBuilder } from 'kysely';
-import { evaluateDays, type Run } from '../alerts/evaluate.ts';
+import { evaluateDays } from '../alerts/evaluate.ts';
 import { array, given } from '../db/sql.ts';
 import type { Db } from '../db/tables.ts';
 import type { HeldNight } from '../import/records.ts';
 import { queuePushes } from '../push/outbox.ts';
+import type { Run } from '../run.ts';
 import { READING_COLUMNS } from './days.ts';
 import { lockHoldings } from './holdings.ts';
 

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import type { Run } from '../alerts/evaluate.ts';
 import { MINUTE } from '../clock.ts';
 import { array } from '../db/sql.ts';
 import type { Db } from '../db/tables.ts';
+import type { Run } from '../run.ts';
 
 /** A push waits for the end of its run, or this long if the run never ends. */
 const HOLD = MINUTE;

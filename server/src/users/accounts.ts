@@ -6,10 +6,11 @@ import {
   type User,
   type UserChange,
 } from '@ventmon/core';
+import { cancelPasswordLink } from '../auth/passwordLinks.ts';
 import { endSessions } from '../auth/sessions.ts';
 import { lockClinic } from '../db/sql.ts';
 import type { Db } from '../db/tables.ts';
-import { conflict, invalid } from '../errors.ts';
+import { conflict, futureDate, invalid } from '../errors.ts';
 import { indexPatient } from '../patients/search.ts';
 import { thresholdColumns } from '../patients/thresholds.ts';
 import type { Services } from '../services.ts';
@@ -19,7 +20,7 @@ function checkFields(role: User['role'], { isAdmin, patient }: UserChange, today
   if (role === 'patient' && isAdmin) throw invalid('isAdmin', 'Only a clinician can be an administrator');
   if (role === 'clinician' && patient) throw invalid('patient', 'A clinician has no patient details');
   if (patient?.dateOfBirth && patient.dateOfBirth > today) {
-    throw invalid('patient.dateOfBirth', 'Must not be later than today', 'future_date');
+    throw futureDate('patient.dateOfBirth');
   }
 }
 
@@ -118,7 +119,6 @@ export async function changeUser(
 
     if (!active || role !== before.role) await endSessions(tx, id);
     // A link that went to a mistyped address must stop working once the address is corrected.
-    if (!active || email !== before.email)
-      await tx.deleteFrom('password_links').where('user_id', '=', id).execute();
+    if (!active || email !== before.email) await cancelPasswordLink(tx, id);
   });
 }

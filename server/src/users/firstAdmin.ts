@@ -1,5 +1,6 @@
 import { fold, PASSWORD_LENGTH } from '@ventmon/core';
 import { password as passwordRule } from '@ventmon/core/schemas';
+import { cancelPasswordLink } from '../auth/passwordLinks.ts';
 import { hashPassword, isGuessable } from '../auth/passwords.ts';
 import { lockClinic } from '../db/sql.ts';
 import { OperatorError } from '../errors.ts';
@@ -57,7 +58,7 @@ export function ensureFirstAdmin(
       .onConflict((conflict) => conflict.column('id').doUpdateSet(columns))
       .returning(['id', 'email'])
       .executeTakeFirstOrThrow();
-    await tx.deleteFrom('password_links').where('user_id', '=', admin.id).execute();
+    await cancelPasswordLink(tx, admin.id);
     return password ? null : admin;
   });
 }

@@ -45,6 +45,15 @@ export function getUser(db: Db, userId: string): Promise<User> {
     .executeTakeFirstOrThrow(forbidden);
 }
 
+export function findActiveUser(db: Db, email: string): Promise<User | undefined> {
+  return db
+    .selectFrom('users')
+    .select(USER_COLUMNS)
+    .where('email', '=', email)
+    .where('active', '=', true)
+    .executeTakeFirst();
+}
+
 export async function getAccount(db: Db, actor: Actor, userId: string): Promise<Account> {
   const [account] = await withPatients(db, actor, [await getUser(db, userId)]);
   return account!;
