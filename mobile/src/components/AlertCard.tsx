@@ -55,11 +55,11 @@ function Outcome({ alert: { status, corrected, handledByName, note } }: { alert:
 
 export function AlertCard({ alert, onOpenPatient, onAcknowledge, onResolve }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors, isWide, textScale } = useTheme();
+  const { colors, isWide, isLargeText } = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
   const [text, date] = [describeAlert(alert), formatDate(alert.date, 'long')];
   const isOpen = alert.status === 'open';
-  const sideBySide = isWide && textScale <= 1.3;
+  const sideBySide = isWide && !isLargeText;
   const color = alert.status === 'resolved' ? 'muted' : 'amber';
 
   const action = (name: 'acknowledge' | 'resolve') =>
@@ -96,7 +96,7 @@ export function AlertCard({ alert, onOpenPatient, onAcknowledge, onResolve }: Pr
           <LinkRow as={Pressable} onPress={onOpenPatient}>
             {onOpenPatient && <Text bold>{alert.patientName}</Text>}
             <Row>
-              {textScale <= 1.3 && <Icon name={ICONS[alert.rule]} color={color} size={18} />}
+              {!isLargeText && <Icon name={ICONS[alert.rule]} color={color} size={18} />}
               <Text variant="row" bold color={color}>
                 {text}
               </Text>

@@ -10,7 +10,7 @@ export function NightPanel({
   heading,
   children,
 }: PropsWithChildren<{ heading: ReactElement }>): ReactElement {
-  const { colors, textScale } = useTheme();
+  const { colors, isLargeText } = useTheme();
   return (
     <Column
       gap="s"
@@ -23,7 +23,7 @@ export function NightPanel({
     >
       <Row gap="m" style={{ justifyContent: 'space-between' }}>
         {heading}
-        {textScale <= 1.3 && (
+        {!isLargeText && (
           <View aria-hidden>
             <Svg width={60} height={68} viewBox="17 13 66 74">
               <Path d="M47 17a24 24 0 1 0 27 31a20 20 0 0 1-27-31z" fill={colors.onNight} />

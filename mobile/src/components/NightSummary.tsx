@@ -98,7 +98,7 @@ export function NightSummary(props: Props): ReactElement {
         title={t('parameters.usage')}
         parameter="usage"
         figure={figure('usage')}
-        exactly={formatDuration(night.usageMinutes)}
+        exactly={formatDuration(night.usageMinutes / 60)}
         standing={standingOf(night, 'usage', thresholds)}
         notes={[t('night.goal', target('usage'))]}
       >

@@ -20,8 +20,7 @@ const ICONS = {
 /** Along the foot of a phone, or down the side of a wide window. With large text it wraps rather than clips. */
 export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, isWide, textScale } = useTheme();
-  const isLarge = textScale > 1.3;
+  const { colors, isWide, isLargeText } = useTheme();
   const bar = isWide
     ? ({
         borderRightWidth: 1,
@@ -41,7 +40,7 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): Rea
     ? ({ flexDirection: 'row', gap: space.m, paddingHorizontal: space.m } as const)
     : ({
         flexGrow: 1,
-        flexBasis: isLarge ? (state.routes.length > 3 ? '45%' : 'auto') : 0,
+        flexBasis: isLargeText ? (state.routes.length > 3 ? '45%' : 'auto') : 0,
         justifyContent: 'center',
         padding: space.xs,
       } as const);
@@ -64,7 +63,7 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): Rea
               pressFeedback(pressed),
             ]}
           >
-            {(isWide || !isLarge) && (
+            {(isWide || !isLargeText) && (
               <Icon name={ICONS[name as keyof typeof ICONS]} color={color} size={24} />
             )}
             <Text variant={isWide ? 'body' : 'caption'} bold={selected} color={color}>

@@ -7,6 +7,8 @@ interface Theme {
   colors: Colors;
   /** How much larger than usual the user has set text. */
   textScale: number;
+  /** From here on, decoration gives its room to the text. */
+  isLargeText: boolean;
   isWide: boolean;
   font(variant: TextVariant, bold?: boolean): TextStyle;
 }
@@ -24,6 +26,7 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
       colors,
       isWide,
       textScale: fontScale * scale,
+      isLargeText: fontScale * scale > 1.3,
       font: (variant, bold = typeScale[variant].bold) => ({
         fontFamily: bold ? fonts.bold : fonts.regular,
         fontSize: typeScale[variant].size * scale,

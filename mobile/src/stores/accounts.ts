@@ -11,7 +11,7 @@ import type {
 } from '@ventmon/core';
 import { api } from '../utils/api';
 import { PASSING } from './cache';
-import { useChange, useList, type List } from './queries';
+import { useChange, useList, useResource, type List } from './queries';
 
 const pathOf = (userId: string): string => `/admin/users/${encodeURIComponent(userId)}`;
 const linkKey = (userId: string): string[] => [PASSING, 'passwordLink', userId];
@@ -20,12 +20,11 @@ export const useAccounts = (search: Pick<UserSearch, 'q' | 'filter'>): List<Acco
   useList('/admin/users', search);
 
 export function useAccount(userId: string): UseQueryResult<Account> {
-  return useQuery({ queryKey: [pathOf(userId)], queryFn: () => api.get<Account>(pathOf(userId)) });
+  return useResource(pathOf(userId));
 }
 
 export function useUnattendedCount(): number {
-  const url = '/admin/unattended';
-  return useQuery({ queryKey: [url], queryFn: () => api.get<{ count: number }>(url) }).data?.count ?? 0;
+  return useResource<{ count: number }>('/admin/unattended').data?.count ?? 0;
 }
 
 /** The link just made for a user, if any. It is a secret: never saved, and dropped soon after it was shown. */

@@ -1,17 +1,13 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { Alert, AlertChange, AlertStatus, ImportStatus } from '@ventmon/core';
 import { api } from '../utils/api';
-import { REFRESH_MS, useChange, useList, type List } from './queries';
+import { REFRESH_MS, useChange, useList, useResource, type List } from './queries';
 
 export const useAlerts = (filter: { status: AlertStatus } | { patientId: string }): List<Alert> =>
   useList('/alerts', filter, REFRESH_MS);
 
 export function useImportStatus(): UseQueryResult<ImportStatus> {
-  return useQuery({
-    queryKey: ['/import/status'],
-    queryFn: () => api.get<ImportStatus>('/import/status'),
-    refetchInterval: REFRESH_MS,
-  });
+  return useResource('/import/status', REFRESH_MS);
 }
 
 export function useHandleAlert(): (change: AlertChange & { id: string }) => Promise<Alert> {

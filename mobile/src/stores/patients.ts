@@ -1,7 +1,7 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { Patient, Summary, Thresholds } from '@ventmon/core';
 import { api } from '../utils/api';
-import { REFRESH_MS, useChange, useList, type List } from './queries';
+import { REFRESH_MS, useChange, useList, useResource, type List } from './queries';
 
 const pathOf = (patientId: string): string => `/patients/${encodeURIComponent(patientId)}`;
 
@@ -9,8 +9,7 @@ export const usePatients = (q: string | undefined): List<Patient> => useList('/p
 
 /** `patientId` may be `me`. One query feeds Today, Trends and Day detail, so all three work offline. */
 export function useSummary(patientId: string): UseQueryResult<Summary> {
-  const url = `${pathOf(patientId)}/summary`;
-  return useQuery({ queryKey: [url], queryFn: () => api.get<Summary>(url), refetchInterval: 5 * REFRESH_MS });
+  return useResource(`${pathOf(patientId)}/summary`, 5 * REFRESH_MS);
 }
 
 export function useSaveThresholds(patientId: string): (thresholds: Thresholds) => Promise<Patient> {

@@ -2,8 +2,10 @@
 import {
   useInfiniteQuery,
   useMutation,
+  useQuery,
   useQueryClient,
   type UseInfiniteQueryResult,
+  type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Page } from '@ventmon/core';
 import { api } from '../utils/api';
@@ -14,6 +16,10 @@ export type List<Item> = UseInfiniteQueryResult<Item[]>;
 
 /** Screens stay mounted for hours on a clinic's desk. */
 export const REFRESH_MS = 60_000;
+
+export function useResource<Data>(url: string, refetchInterval?: number): UseQueryResult<Data> {
+  return useQuery({ queryKey: [url], queryFn: () => api.get<Data>(url), refetchInterval });
+}
 
 export function useList<Item>(
   url: string,

@@ -64,7 +64,9 @@ export function formatInstant(instant: string | number): string {
 export const wholeDaysSince = (instant: number): number =>
   Math.max(0, Math.floor((Date.now() - instant) / 86_400_000));
 
-export function formatDuration(minutes: number): string {
+/** Usage in hours, to the minute. */
+export function formatDuration(hours: number): string {
+  const minutes = Math.round(hours * 60);
   return i18n.t('units.duration', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
 }
 
@@ -94,7 +96,7 @@ export function describeAlert({
   threshold,
 }: Pick<Alert, 'rule' | 'value' | 'threshold'>): string {
   const figure = {
-    low_usage: () => formatDuration(Math.round(value * 60)),
+    low_usage: () => formatDuration(value),
     high_leak: () => formatValue('leak95Lpm', value, threshold),
     high_ahi: () => formatValue('ahi', value, threshold),
     no_data: () => i18n.t('units.nights', { count: value }),

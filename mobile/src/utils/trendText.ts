@@ -20,6 +20,6 @@ export function describePointValue(
   { value }: TrendPoint,
   threshold: number | null,
 ): string {
-  if (parameter === 'usage' && value !== null) return formatDuration(Math.round(value * 60));
+  if (parameter === 'usage' && value !== null) return formatDuration(value);
   return withUnit(parameter, formatValue(parameter, value, threshold));
 }
