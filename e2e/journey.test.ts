@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
-import { ADMIN_EMAIL, night, PASSWORD } from '../server/test/support/api.ts';
-import { daysAgo } from '../server/test/support/program.ts';
+import { ADMIN_EMAIL, daysAgo, night, PASSWORD } from '../server/test/support/fixtures.ts';
 import { DESK } from './browser.ts';
 import { browserSuite } from './suite.ts';
 

@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
-import { night, PASSWORD } from '../server/test/support/api.ts';
-import { daysAgo } from '../server/test/support/program.ts';
+import { daysAgo, night, PASSWORD } from '../server/test/support/fixtures.ts';
 import { browserSuite } from './suite.ts';
 
 const suite = browserSuite();

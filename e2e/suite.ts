@@ -1,5 +1,5 @@
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
-import { IMPORT_KEY, PASSWORD } from '../server/test/support/api.ts';
+import { IMPORT_KEY, PASSWORD } from '../server/test/support/fixtures.ts';
 import { cleanUp, tempDir } from '../server/test/support/machine.ts';
 import { startOneSignal, startSmtp } from '../server/test/support/outside.ts';
 import { serveSignedIn } from '../server/test/support/program.ts';

@@ -4,9 +4,9 @@ import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { request } from 'undici';
 import { afterEach, expect, test } from 'vitest';
-import { jsonLines, night } from '../server/test/support/api.ts';
+import { daysAgo, jsonLines, night } from '../server/test/support/fixtures.ts';
 import { cleanUp, ROOT, tempDir } from '../server/test/support/machine.ts';
-import { daysAgo, serveSignedIn, ventmon } from '../server/test/support/program.ts';
+import { serveSignedIn, ventmon } from '../server/test/support/program.ts';
 
 afterEach(cleanUp);
 

@@ -1,17 +1,16 @@
 /** Makes people and nights on the real server, past the app and its network. */
 import { randomUUID } from 'node:crypto';
-import { addDays, wallClock } from '@ventmon/core';
 import { create } from 'axios';
+import { ADMIN_EMAIL, daysAgo, night, PASSWORD } from '../../server/test/support/fixtures.ts';
 
-export const PASSWORD = 'quiet harbour lantern';
-export const daysAgo = (days) => addDays(wallClock('Europe/Madrid')(new Date()).date, -days);
+export { daysAgo, PASSWORD };
 
 const client = create({ baseURL: `${process.env.EXPO_PUBLIC_SERVER_URL}/api`, adapter: 'http' });
 const login = async (email) => (await client.post('/auth/login', { email, password: PASSWORD })).data;
 let admin;
 
 export async function asAdmin(method, url, data) {
-  admin ??= await login('first.admin@clinic.example');
+  admin ??= await login(ADMIN_EMAIL);
   return (
     await client.request({ method, url, data, headers: { authorization: `Bearer ${admin.accessToken}` } })
   ).data;
@@ -43,20 +42,10 @@ export async function addPatient({ clinician, nights = {}, ...details } = {}) {
     clinicianIds: clinician ? [clinician.user.id] : [],
     deviceSerial: serial,
   });
-  const ordinary = {
-    serial,
-    usageMin: 412,
-    leakMedian: 8.5,
-    leak95: 19.2,
-    ahi: 2.1,
-    vt: 480,
-    rr: 16,
-    mv: 7.7,
-  };
   await asAdmin(
     'post',
     '/import',
-    Object.entries(nights).map(([ago, changes]) => ({ ...ordinary, date: daysAgo(ago), ...changes })),
+    Object.entries(nights).map(([ago, changes]) => night(serial, daysAgo(ago), changes)),
   );
   return { ...created, id, serial };
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { describeApi } from '../../scripts/apiDocument.ts';
-import { night } from './support/api.ts';
+import { night } from './support/fixtures.ts';
 import { openClinic } from './support/clinic.ts';
 import { cleanUp } from './support/machine.ts';
 

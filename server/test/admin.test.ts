@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { PASSWORD } from './support/api.ts';
+import { PASSWORD } from './support/fixtures.ts';
 import { openClinic } from './support/clinic.ts';
 import { cleanUp } from './support/machine.ts';
 

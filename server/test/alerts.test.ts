@@ -1,6 +1,6 @@
 import { addDays } from '@ventmon/core';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { night } from './support/api.ts';
+import { night } from './support/fixtures.ts';
 import { openClinic } from './support/clinic.ts';
 import { cleanUp } from './support/machine.ts';
 

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { DAY, MINUTE } from '../src/clock.ts';
 import { keepHouse } from '../src/jobs/housekeeping.ts';
-import { PASSWORD } from './support/api.ts';
+import { PASSWORD } from './support/fixtures.ts';
 import { openClinic } from './support/clinic.ts';
 import { cleanUp } from './support/machine.ts';
 

@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { afterEach, expect, test } from 'vitest';
-import { jsonLines, night } from './support/api.ts';
+import { daysAgo, jsonLines, night } from './support/fixtures.ts';
 import { cleanUp, tempDir } from './support/machine.ts';
 import { startFeed, startOneSignal } from './support/outside.ts';
 import { emptyStore, startPostgres } from './support/postgres.ts';
-import { daysAgo, serveSignedIn } from './support/program.ts';
+import { serveSignedIn } from './support/program.ts';
 
 afterEach(cleanUp);
 

@@ -2,10 +2,10 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import { join } from 'node:path';
 import { request } from 'undici';
 import { afterEach, describe, expect, test } from 'vitest';
-import { ADMIN_EMAIL, jsonLines, night, PASSWORD } from './support/api.ts';
+import { ADMIN_EMAIL, daysAgo, jsonLines, night, PASSWORD } from './support/fixtures.ts';
 import { cleanUp, tempDir } from './support/machine.ts';
 import { emptyStore } from './support/postgres.ts';
-import { daysAgo, serve, serveSignedIn, ventmon } from './support/program.ts';
+import { serve, serveSignedIn, ventmon } from './support/program.ts';
 
 afterEach(cleanUp);
 

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { MINUTE } from '../src/clock.ts';
 import { dailyJob } from '../src/jobs/daily.ts';
-import { jsonLines, night } from './support/api.ts';
+import { jsonLines, night } from './support/fixtures.ts';
 import { openClinic, START } from './support/clinic.ts';
 import { cleanUp, tempDir } from './support/machine.ts';
 

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { night } from './support/api.ts';
+import { night } from './support/fixtures.ts';
 import { openClinic, TODAY } from './support/clinic.ts';
 import { cleanUp } from './support/machine.ts';
 

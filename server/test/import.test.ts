@@ -1,7 +1,7 @@
 import { addDays } from '@ventmon/core';
 import * as schemas from '@ventmon/core/schemas';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { jsonLines, night } from './support/api.ts';
+import { jsonLines, night } from './support/fixtures.ts';
 import { openClinic, START, TODAY } from './support/clinic.ts';
 import { cleanUp } from './support/machine.ts';
 

@@ -1,9 +1,9 @@
 import { afterEach, expect, test } from 'vitest';
-import { jsonLines, night, PASSWORD } from './support/api.ts';
+import { daysAgo, jsonLines, night, PASSWORD } from './support/fixtures.ts';
 import { cleanUp } from './support/machine.ts';
 import { startFeed, startOneSignal, startSmtp } from './support/outside.ts';
 import { emptyStore } from './support/postgres.ts';
-import { daysAgo, serveSignedIn } from './support/program.ts';
+import { serveSignedIn } from './support/program.ts';
 
 afterEach(cleanUp);
 

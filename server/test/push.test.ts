@@ -3,7 +3,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { raiseSilenceAlerts } from '../src/alerts/silence.ts';
 import { deliverPushes } from '../src/push/deliver.ts';
 import { oneSignalSender } from '../src/push/oneSignal.ts';
-import { night } from './support/api.ts';
+import { night } from './support/fixtures.ts';
 import { openClinic } from './support/clinic.ts';
 import { cleanUp } from './support/machine.ts';
 import { startOneSignal } from './support/outside.ts';

@@ -5,10 +5,10 @@ import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { request } from 'undici';
 import { afterEach, expect, test } from 'vitest';
-import { IMPORT_KEY, jsonLines, night } from './support/api.ts';
+import { daysAgo, IMPORT_KEY, jsonLines, night } from './support/fixtures.ts';
 import { cleanUp, ROOT, tempDir } from './support/machine.ts';
 import { emptyStore } from './support/postgres.ts';
-import { daysAgo, serveSignedIn } from './support/program.ts';
+import { serveSignedIn } from './support/program.ts';
 
 afterEach(cleanUp);
 

@@ -9,7 +9,7 @@ import { openDatabase } from '../src/db/open.ts';
 import { storeImport } from '../src/import/importer.ts';
 import { parseImport } from '../src/import/parse.ts';
 import { keepHouse } from '../src/jobs/housekeeping.ts';
-import { jsonLines, night } from './support/api.ts';
+import { jsonLines, night } from './support/fixtures.ts';
 import { openClinic, TODAY } from './support/clinic.ts';
 import { cleanUp, tempDir } from './support/machine.ts';
 import { ventmon } from './support/program.ts';

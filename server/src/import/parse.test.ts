@@ -1,7 +1,7 @@
 import { addDays } from '@ventmon/core';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { jsonLines, night } from '../../test/support/api.ts';
+import { jsonLines, night } from '../../test/support/fixtures.ts';
 import { ApiError } from '../errors.ts';
 import { parseImport } from './parse.ts';
 

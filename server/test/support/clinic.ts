@@ -5,7 +5,8 @@ import { createLog } from '../../src/log.ts';
 import { listen } from '../../src/server.ts';
 import { readSettings } from '../../src/settings.ts';
 import { ensureFirstAdmin } from '../../src/users/firstAdmin.ts';
-import { BASE_ENV, connect } from './api.ts';
+import { connect } from './api.ts';
+import { BASE_ENV } from './fixtures.ts';
 import { later } from './machine.ts';
 import { emptyStore } from './postgres.ts';
 

@@ -2,13 +2,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
-import { addDays, wallClock } from '@ventmon/core';
-import { BASE_ENV, connect } from './api.ts';
+import { connect } from './api.ts';
+import { BASE_ENV } from './fixtures.ts';
 import { later, ROOT } from './machine.ts';
 
 const VENTMON = [process.execPath, join(ROOT, 'bin/ventmon.js')];
-
-export const daysAgo = (days) => addDays(wallClock(BASE_ENV.TIME_ZONE)(new Date()).date, -days);
 
 function launch(args, env, [command, ...first] = VENTMON) {
   const { PATH, HOME } = process.env;
